@@ -1,0 +1,10 @@
+export const MAX_BOUNDARY_POINTS = 50_000;
+export const MAX_GEOFENCE_POINTS = 50_000;
+export const MAX_CORRIDOR_POINTS = 500;
+export const MAX_TRACE_POINTS = 200_000;
+export const MAX_REPORTS_PER_REQUEST = 1_000;
+export const MAX_RANGE_DAYS = 366;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_POINTS_BODY_BYTES = 16 * 1024 * 1024;
