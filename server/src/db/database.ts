@@ -1,0 +1,59 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MIGRATION_LOCK_ID = 0x53574c4e;
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** The pool, or one of its connections inside a transaction. */
+export type Queryable = NodePgDatabase;
+export type Database = NodePgDatabase & { $client: pg.Pool };
+type Connection = NodePgDatabase & { $client: pg.PoolClient };
+
+export function openDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection rejects its queries and leaves the pool. It also emits `error`, which would
+  // end the process without a listener.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+export async function runOnConnection<Result>(
+  database: Database,
+  run: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await run(drizzle(client, { casing: 'snake_case' }));
+  } finally {
+    client.release();
+  }
+}
+
+/** Serializes schema changes between processes that start together. */
+export function runWithMigrationLock<Result>(
+  database: Database,
+  run: () => Promise<Result>,
+): Promise<Result> {
+  return runOnConnection(database, async ({ $client }) => {
+    await $client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    try {
+      return await run();
+    } finally {
+      await $client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK_ID]);
+    }
+  });
+}
+
+export function migrateDatabase(database: Database): Promise<void> {
+  return runWithMigrationLock(database, () =>
+    migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY }),
+  );
+}

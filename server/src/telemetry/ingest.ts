@@ -1,0 +1,69 @@
+import type { TelemetryResult } from '@swathline/domain/schemas/telemetry';
+import type { Transaction } from '../context';
+import type { GeofenceLoader } from '../geofence/cache';
+import { publishChange } from '../stream/changes';
+import { lockDevices, storeLiveStates } from './devices';
+import { createIncomingReports } from './reports';
+import { classifyFixes } from './rules/classification';
+import { insertNewReports } from './rules/duplicates';
+import { applyFaultRule } from './rules/faults';
+import { applyGeofenceRule } from './rules/geofence';
+import { createInstructions } from './rules/instructions';
+import { evaluateLateReport } from './rules/lateReports';
+import { advanceLiveState, isLateReport } from './rules/liveState';
+import { applySyncRule } from './rules/sync';
+import { applyTheftRule } from './rules/theft';
+import { clearTrackedEvent } from './trackedEvents';
+import type { IncomingReport, IngestItem, LiveState, TelemetryUpload } from './types';
+
+/** Stores and evaluates a batch of uploads. Returns the instructions for each. */
+export async function ingestUploads(
+  transaction: Transaction,
+  loadGeofences: GeofenceLoader,
+  uploads: readonly TelemetryUpload[],
+): Promise<TelemetryResult[]> {
+  const { db } = transaction;
+  const devices = await lockDevices(
+    db,
+    uploads.map(({ deviceId }) => deviceId),
+  );
+  const items = uploads.map((upload, index): IngestItem => ({
+    upload,
+    device: devices[index],
+    reports: createIncomingReports(upload, devices[index]),
+  }));
+  await classifyFixes(db, loadGeofences, items);
+  const newReports = await insertNewReports(
+    db,
+    items.flatMap(({ reports }) => reports),
+  );
+
+  const changedStates = new Map<string, LiveState>();
+  const lateReports: { robotId: string; report: IncomingReport }[] = [];
+  for (const { upload, device, reports } of items) {
+    const robot = device.linkedRobot;
+    if (!robot) continue;
+    for (const report of reports) {
+      if (!newReports.has(report) || report.robotId !== robot.id) continue;
+      await clearTrackedEvent(transaction, robot, 'offline', report.receivedAt);
+      if (isLateReport(robot.liveState, report)) {
+        lateReports.push({ robotId: robot.id, report });
+      } else {
+        await applyGeofenceRule(transaction, robot, report);
+        await applyFaultRule(transaction, robot, report);
+        await applyTheftRule(transaction, robot, report);
+      }
+      robot.liveState = advanceLiveState(robot, report);
+      changedStates.set(robot.id, robot.liveState);
+    }
+    await applySyncRule(transaction, robot, device.claimVersion, upload.body);
+  }
+
+  // Last, because a late report's stored neighbours include the other reports of this batch.
+  for (const { robotId, report } of lateReports)
+    await evaluateLateReport(transaction, robotId, report);
+
+  await storeLiveStates(db, [...changedStates.values()]);
+  await publishChange(db, 'status', [...changedStates.keys()]);
+  return devices.map(createInstructions);
+}
