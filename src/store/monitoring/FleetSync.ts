@@ -1,0 +1,105 @@
+import { robotEndpoints } from '@swathline/domain/endpoints/robots';
+import { siteEndpoints } from '@swathline/domain/endpoints/sites';
+import { createStore } from 'zustand/vanilla';
+import {
+  type ApiQuery,
+  createGeofenceQuery,
+  createMapQuery,
+  createQuery,
+  getCachedData,
+  getCachedFleet,
+  invalidateRobotRecords,
+  onFleetChange,
+  updateCachedRobot,
+} from '@/lib/api/queries';
+import type { LiveStream } from '@/lib/stream/LiveStream';
+import type { BleKeyring } from '../bluetooth/BleKeyring';
+import type { UserContext } from '../userContext';
+
+/** The stream sends nothing for a robot without a subscription, so the fleet is also polled. */
+const POLL_INTERVAL_MS = 30_000;
+
+/** Keeps the cache current from the stream, and prefetches what Bluetooth work needs offline. */
+export class FleetSync {
+  readonly store = createStore(() => ({ isServerReachable: true }));
+
+  private isRunning = false;
+  private isPrefetching = false;
+  private needsPrefetch = false;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly stream: LiveStream,
+    private readonly keyring: BleKeyring,
+  ) {}
+
+  start(): () => void {
+    const { adapters, api, queryClient } = this.context;
+    this.isRunning = true;
+
+    function refreshLists(): void {
+      void queryClient.prefetchQuery(createQuery(api, robotEndpoints.listRobots, {}));
+      void queryClient.prefetchQuery(createQuery(api, siteEndpoints.listSites, {}));
+    }
+
+    const unsubscribeFunctions = [
+      onFleetChange(queryClient, () => void this.prefetchFleetData()),
+      adapters.onReconnect(() => this.stream.connect()),
+      this.stream.subscribe((event) => {
+        this.store.setState({ isServerReachable: event.type !== 'connectFailed' });
+        if ('robot' in event) updateCachedRobot(queryClient, event.robot);
+        if (event.type === 'recordsChanged')
+          void invalidateRobotRecords(queryClient, event.robot.id);
+        if (event.type === 'ready') {
+          void queryClient.invalidateQueries();
+          refreshLists();
+        }
+        // A WebSocket cannot tell a revoked token from an outage. A request can.
+        if (event.type === 'connectFailed')
+          api.request(siteEndpoints.listSites, {}).catch(() => {});
+      }),
+    ];
+    const pollTimer = setInterval(refreshLists, POLL_INTERVAL_MS);
+    this.stream.connect();
+
+    return () => {
+      this.isRunning = false;
+      clearInterval(pollTimer);
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      this.stream.disconnect();
+    };
+  }
+
+  private async prefetchFleetData(): Promise<void> {
+    this.needsPrefetch = true;
+    if (this.isPrefetching) return;
+    this.isPrefetching = true;
+    while (this.needsPrefetch && this.isRunning) {
+      this.needsPrefetch = false;
+      await this.prefetchRobots().catch(() => {}); // The next fleet change tries again.
+    }
+    this.isPrefetching = false;
+  }
+
+  private async prefetchRobots(): Promise<void> {
+    const { api, queryClient } = this.context;
+    const fleet = getCachedFleet(queryClient);
+    await this.keyring.retainKeys(fleet.map(({ id }) => id));
+    for (const { id, role, geofenceVersion, mapVersion } of fleet) {
+      if (!this.isRunning) return;
+      if (role === 'owner' && !this.keyring.hasKey(id)) await this.keyring.getCredentials(id);
+      if (role === 'owner') await this.prefetchVersion(createMapQuery(api, id), mapVersion);
+      await this.prefetchVersion(createGeofenceQuery(api, id), geofenceVersion);
+    }
+  }
+
+  private async prefetchVersion(
+    query: ApiQuery<{ version: number }>,
+    version: number,
+  ): Promise<void> {
+    const { queryClient } = this.context;
+    if (this.isRunning && getCachedData(queryClient, query)?.version !== version) {
+      await queryClient.fetchQuery({ ...query, staleTime: 0 });
+    }
+  }
+}
