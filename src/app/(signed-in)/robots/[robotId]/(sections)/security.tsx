@@ -1,0 +1,1 @@
+export { SecurityTab as default } from '@/components/security/SecurityTab';

@@ -1,0 +1,1 @@
+export { StatisticsTab as default } from '@/components/statistics/StatisticsTab';

@@ -1,0 +1,21 @@
+import type { Robot } from '@swathline/domain/schemas/robots';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useIsConnected, useIsInRange } from '@/hooks/useBluetooth';
+import { useServices } from '@/hooks/useServices';
+import type { Recording } from '@/store/mapping/RecordingList';
+
+/** Connects to the robot if needed, then records into the recording that `getRecording` gives. */
+export function useRecordingStart(
+  robot: Robot,
+  getRecording: () => Promise<Recording> | Recording | undefined,
+): { start: Action; isReachable: boolean } {
+  const { bluetooth, recorder } = useServices();
+  const isInRange = useIsInRange(robot.serial);
+  const isConnected = useIsConnected(robot.id);
+  const start = useAction(async () => {
+    await bluetooth.connect(robot);
+    const recording = await getRecording();
+    if (recording) await recorder.resumeRecording(recording);
+  });
+  return { start, isReachable: isInRange || isConnected };
+}

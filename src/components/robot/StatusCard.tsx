@@ -1,0 +1,38 @@
+import type { Robot } from '@swathline/domain/schemas/robots';
+import type { ReactNode } from 'react';
+import { useGeofenceStatus } from '@/hooks/useGeofenceStatus';
+import { useFreshnessText, useLiveStatus } from '@/hooks/useLiveStatus';
+import { useParamsView } from '@/hooks/useParamsView';
+import { FIX_TYPES, SYNC_STATES } from '../status/appearance';
+import { Card } from '../ui/Card';
+import { ValueRow } from '../ui/Values';
+
+export function StatusCard({ robot }: { robot: Robot }): ReactNode {
+  const { status, isStatusStale } = useLiveStatus(robot);
+  const freshnessText = useFreshnessText(status?.updatedAt, robot.timeZone);
+  const geofenceStatus = useGeofenceStatus(robot);
+  const { syncState, conflict } = useParamsView(robot);
+  const fix = status && FIX_TYPES[status.fixType];
+  return (
+    <Card label="Status">
+      {isStatusStale && <ValueRow label="Last seen" value={freshnessText ?? ''} tone="neutral" />}
+      <ValueRow
+        label="Position"
+        value={fix?.value ?? 'Unknown'}
+        tone={fix && !isStatusStale ? fix.tone : 'neutral'}
+      />
+      <ValueRow label="Geofence" {...geofenceStatus} />
+      <ValueRow
+        label="Active alarms"
+        value={String(robot.alarmCount || 'None')}
+        tone={robot.alarmCount > 0 ? 'danger' : undefined}
+      />
+      {conflict ? (
+        <ValueRow label="Map parameters" value="Conflict" tone="danger" />
+      ) : (
+        <ValueRow label="Map parameters" {...SYNC_STATES[syncState]} />
+      )}
+      <ValueRow label="Firmware" value={robot.firmware ?? 'Unknown'} />
+    </Card>
+  );
+}

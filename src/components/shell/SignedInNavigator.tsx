@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { router, Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { AlertTarget } from '@/adapters/platform';
+import { SignedInContext, useAppServices } from '@/hooks/useServices';
+
+function openAlert({ eventId, robotId }: AlertTarget): void {
+  if (eventId) router.push(`/events/${eventId}`);
+  else if (robotId) router.push(`/robots/${robotId}/security`);
+}
+
+export function SignedInNavigator(): ReactNode {
+  const { auth, adapters } = useAppServices();
+  const { signedIn } = useStore(auth.store);
+  useEffect(() => adapters.notifications.onOpen(openAlert), [adapters]);
+
+  if (!signedIn) return null;
+  return (
+    <SignedInContext value={signedIn}>
+      <QueryClientProvider client={signedIn.services.queryClient}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </QueryClientProvider>
+    </SignedInContext>
+  );
+}
