@@ -3,7 +3,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '*.config.{js,cjs,ts}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', '*.config.{js,cjs,ts}'];
 const PHONE_FILES = ['index.tsx', 'src/**', 'domain/src/**'];
 const PRODUCTION_FILES = [...PHONE_FILES, 'server/src/**'];
 

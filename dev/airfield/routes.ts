@@ -44,7 +44,7 @@ export function createBoundaryRoute(plot: Plot, style: BoundaryStyle): LatLon[] 
   const start: AirfieldPoint = [u + 20, v];
   const waypoints: Record<BoundaryStyle, AirfieldPoint[]> = {
     clean: [start, ...createRoundedCorners(plot), start],
-    overshoot: [start, ...createRoundedCorners(plot), [u + 19, v - 1.2], [u + 25, v + 1.3]],
+    overshoot: [start, ...createRoundedCorners(plot), [u + 19, v - 0.5], [u + 27, v + 1.3]],
     'figure eight': [
       [u, v],
       [u + length, v + width],

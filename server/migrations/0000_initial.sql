@@ -211,6 +211,7 @@ CREATE TABLE "robots" (
 	"owner_id" uuid NOT NULL,
 	"site_id" uuid,
 	"name" text NOT NULL,
+	"claim_time_zone" text DEFAULT 'UTC' NOT NULL,
 	"claimed_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone,
 	"params" jsonb NOT NULL,

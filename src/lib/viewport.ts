@@ -1,8 +1,8 @@
 import { type Bounds, computeBounds, wrapLongitude } from '@swathline/domain/geometry/bounds';
 import type { GeoPoint } from '@swathline/domain/schemas/primitives';
 
-/** About 45 m of latitude. */
-const MIN_SPAN_DEGREES = 0.0004;
+/** About 65 m of latitude. */
+const MIN_SPAN_DEGREES = 0.0006;
 const MARGIN_FACTOR = 1.25;
 const MAX_OVERSIZE_FACTOR = 3;
 

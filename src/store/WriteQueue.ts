@@ -1,6 +1,7 @@
 import type { PhoneBreach } from '@swathline/domain/schemas/events';
 import type { ParamsWrite } from '@swathline/domain/schemas/params';
 import { isPermanentRefusal } from '@/lib/api/apiClient';
+import { createCoalescedTask } from '@/lib/coalescedTask';
 import type { PersistedStore } from './persistedStore';
 import type { UserContext } from './userContext';
 
@@ -28,7 +29,7 @@ function getPartition({ kind, robotId }: QueuedWrite): string {
 
 /** Keeps writes on the phone until the server has answered them. */
 export class WriteQueue {
-  private readonly activePartitions = new Set<string>();
+  private readonly flushTasks = new Map<string, () => void>();
   private sendWrite: ((write: QueuedWrite) => Promise<void>) | null = null;
 
   constructor(
@@ -63,15 +64,15 @@ export class WriteQueue {
 
   flushWrites(): void {
     for (const partition of new Set(this.store.getState().map(getPartition))) {
-      if (this.activePartitions.has(partition)) continue;
-      this.activePartitions.add(partition);
-      this.flushPartition(partition)
-        .catch(() => {}) // The write stays queued for the next flush.
-        .finally(() => this.activePartitions.delete(partition));
+      const flushPartition =
+        this.flushTasks.get(partition) ?? createCoalescedTask(() => this.sendPartition(partition));
+      this.flushTasks.set(partition, flushPartition);
+      flushPartition();
     }
   }
 
-  private async flushPartition(partition: string): Promise<void> {
+  /** Stops at a temporary failure, which leaves the write queued for the next flush. */
+  private async sendPartition(partition: string): Promise<void> {
     while (this.sendWrite) {
       const write = this.store
         .getState()

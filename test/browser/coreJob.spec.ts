@@ -40,7 +40,7 @@ test('a new user maps a zone, receives its geofence alarm and follows a theft', 
     await simulator.goto(SIMULATOR_URL);
     await simulator.getByLabel(UNCLAIMED_SERIAL).getByText('leave the geofence').click();
     await page.bringToFront();
-    await tapTexts(page, 'Swathline push');
+    await tapTexts(page, 'Swathline push', 'Left the geofence');
     await expectText(page, 'Critical');
   });
 

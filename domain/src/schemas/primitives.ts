@@ -4,12 +4,18 @@ import { MAX_NAME_LENGTH } from '../limits';
 export const idSchema = z.guid().toLowerCase();
 export const versionSchema = z.int().min(0).max(1_000_000_000);
 
-const SUPPORTED_YEARS = /^(19[7-9]\d|2\d{3})-/;
+const MAX_EPOCH_MS = Date.UTC(3000, 0) - 1;
 const YEAR_MESSAGE = 'The year must be between 1970 and 2999';
+
+function isSupportedTime(text: string): boolean {
+  const epochMs = Date.parse(text);
+  return epochMs >= 0 && epochMs <= MAX_EPOCH_MS;
+}
+
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .regex(SUPPORTED_YEARS, YEAR_MESSAGE);
-export const daySchema = z.iso.date().regex(SUPPORTED_YEARS, YEAR_MESSAGE);
+  .refine(isSupportedTime, YEAR_MESSAGE);
+export const daySchema = z.iso.date().refine(isSupportedTime, YEAR_MESSAGE);
 
 export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
@@ -20,7 +26,7 @@ export type LatLon = z.infer<typeof latLonSchema>;
 export const timedPointSchema = z.tuple([
   latSchema,
   lonSchema,
-  z.number().min(0).max(Date.UTC(2999, 0)),
+  z.number().min(0).max(MAX_EPOCH_MS),
 ]);
 /** `[lat, lon, epochMs]` */
 export type TimedPoint = z.infer<typeof timedPointSchema>;

@@ -8,6 +8,7 @@ import {
   timestampSchema,
   versionSchema,
 } from './primitives';
+import { timeZoneSchema } from './sites';
 import { readingSchema } from './telemetry';
 
 export const serialSchema = z
@@ -21,6 +22,9 @@ export const claimInputSchema = z.object({
   pin: createSixDigitSchema('PIN'),
   name: nameSchema,
   siteId: idSchema.nullish(),
+  timeZone: timeZoneSchema
+    .optional()
+    .describe('Applies while the robot has no site. Defaults to UTC.'),
 });
 export type ClaimInput = z.infer<typeof claimInputSchema>;
 
@@ -52,7 +56,7 @@ export const robotSchema = z.object({
     .describe("Supervisors' e-mail addresses. Empty for a supervisor."),
   siteId: idSchema.nullable(),
   siteCode: z.string().nullable(),
-  timeZone: z.string().describe("The site's time zone, or UTC without a site."),
+  timeZone: z.string().describe("The site's time zone, or the claim's without a site."),
   firmware: z.string().nullable(),
   cloudEnabled: z.boolean(),
   entitlementExpiresAt: timestampSchema.nullable(),

@@ -22,7 +22,7 @@ function findTimeZone(name: string): string | null {
 
 export const UNKNOWN_TIME_ZONE_MESSAGE = 'Enter a time zone, such as Europe/Amsterdam';
 
-const timeZoneSchema = z
+export const timeZoneSchema = z
   .string()
   .trim()
   .overwrite((name) => findTimeZone(name.replace(/ +/g, '_')) ?? '')

@@ -28,17 +28,15 @@ export async function enqueuePush(
   if (phones.length === 0) return;
 
   const alert = { ...content, id: randomUUID() };
-  await db
-    .insert(pushDeliveries)
-    .values(
-      phones.map(({ id }) => ({
-        authSessionId: id,
-        alertId: alert.id,
-        alert,
-        robotId: alert.robotId,
-        createdAt: now,
-      })),
-    );
+  await db.insert(pushDeliveries).values(
+    phones.map(({ id }) => ({
+      authSessionId: id,
+      alertId: alert.id,
+      alert,
+      robotId: alert.robotId,
+      createdAt: now,
+    })),
+  );
   await publishChange(db, 'alertsQueued', [userId]);
 }
 

@@ -25,6 +25,15 @@ function endsBefore(interval: Coverage, time: Date): boolean {
   return end !== null && end < time;
 }
 
+function isOverlapping(event: Coverage, interval: Coverage): boolean {
+  // Reports can share one time, so the server may see a condition end and return at that instant.
+  const followsEvent =
+    event.seenByServer &&
+    interval.seenByServer &&
+    event.clearedAt?.getTime() === interval.at.getTime();
+  return !followsEvent && !endsBefore(event, interval.at) && !endsBefore(interval, event.at);
+}
+
 function mergeClearedAt(event: Coverage, interval: Coverage): Date | null {
   if (getCoverageEnd(event) === null || getCoverageEnd(interval) === null) return null;
   if (!event.clearedAt || !interval.clearedAt) return event.clearedAt ?? interval.clearedAt;
@@ -40,7 +49,7 @@ export async function recordInterval(
   interval: EventInterval,
 ): Promise<string> {
   const { db } = transaction;
-  const { robotId, type, at, lat, lon, observer } = interval;
+  const { id, robotId, type, at, lat, lon, observer } = interval;
   const coverage: Coverage = { ...interval, seenByServer: observer === 'server' };
   const candidates = await db
     .select()
@@ -49,12 +58,12 @@ export async function recordInterval(
       and(
         eq(events.robotId, robotId),
         eq(events.type, type),
-        or(isNull(events.clearedAt), gte(events.clearedAt, at)),
+        or(isNull(events.clearedAt), gte(events.clearedAt, at), id ? eq(events.id, id) : undefined),
       ),
     )
     .orderBy(events.at);
   const overlapping = candidates.filter(
-    (event) => !endsBefore(event, at) && !endsBefore(coverage, event.at),
+    (event) => event.id === id || isOverlapping(event, coverage),
   );
   const target = overlapping.at(-1);
   let clearedAt = target ? mergeClearedAt(target, coverage) : interval.clearedAt;

@@ -1,4 +1,6 @@
 import { eventEndpoints } from '@swathline/domain/endpoints/events';
+import type { PhoneBreach } from '@swathline/domain/schemas/events';
+import { addMs } from '@swathline/domain/time';
 import { and, eq, isNull } from 'drizzle-orm';
 import { createQueryScope, type ServerContext } from '../context';
 import { robots } from '../db/schema/robots';
@@ -11,8 +13,17 @@ import { recordInterval } from './intervals';
 import { listEvents, requireEvent } from './queries';
 
 /** A phone's clock can be fast, and an interval in the future would cover a later alarm. */
-function clampToNow(timestamp: string, now: Date): Date {
-  return new Date(Math.min(Date.parse(timestamp), now.getTime()));
+function correctInterval(
+  { at, clearedAt }: PhoneBreach,
+  now: Date,
+): { at: Date; clearedAt: Date | null } {
+  const start = new Date(at);
+  const end = new Date(clearedAt ?? at);
+  const shiftMs = Math.min(0, now.getTime() - end.getTime());
+  return {
+    at: start > now ? new Date(Math.max(0, start.getTime() + shiftMs)) : start,
+    clearedAt: clearedAt === null ? null : addMs(end, shiftMs),
+  };
 }
 
 export function registerEventRoutes(app: App, context: ServerContext): void {
@@ -57,7 +68,7 @@ export function registerEventRoutes(app: App, context: ServerContext): void {
     ...eventEndpoints.uploadBreach,
     handler: (request) =>
       writeRobot(context, request, 'member', async (transaction, robot) => {
-        const { at, clearedAt, lat, lon, geofenceVersion } = request.body;
+        const { lat, lon, geofenceVersion } = request.body;
         if (geofenceVersion > robot.geofenceVersion) {
           throw new HttpError(
             400,
@@ -69,8 +80,7 @@ export function registerEventRoutes(app: App, context: ServerContext): void {
           id: request.params.eventId,
           robotId: robot.id,
           type: 'geofence',
-          at: clampToNow(at, transaction.now),
-          clearedAt: clearedAt === null ? null : clampToNow(clearedAt, transaction.now),
+          ...correctInterval(request.body, transaction.now),
           lat,
           lon,
           geofenceVersion,

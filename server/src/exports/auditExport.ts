@@ -15,7 +15,7 @@ import {
   overlapsRange,
   requireSummary,
 } from '../history/queries';
-import { resolveRange } from '../history/range';
+import { getHistoryEnd, resolveRange } from '../history/range';
 import type { Caller } from '../http/types';
 import { listZones } from '../mapping/queries';
 import type { RobotRow } from '../robots/queries';
@@ -67,6 +67,11 @@ export async function buildAuditExport(
     .select()
     .from(auditChains)
     .where(eq(auditChains.ownerId, robot.ownerId));
+  const coveredUntilMs = Math.min(
+    range.to.getTime(),
+    now.getTime(),
+    getHistoryEnd(robot).getTime(),
+  );
   const siteRecords = summaries.length + alarms.length > 0 ? [...summaries, ...alarms] : [robot];
 
   return {
@@ -75,7 +80,8 @@ export async function buildAuditExport(
     siteCodes: [...new Set(siteRecords.flatMap(({ siteCode }) => siteCode ?? []))],
     timeZone: robot.timeZone,
     from: range.from.toISOString(),
-    to: range.to.toISOString(),
+    // The period claims no time that the records cannot cover yet.
+    to: new Date(Math.max(range.from.getTime(), coveredUntilMs)).toISOString(),
     exportedAt: now.toISOString(),
     exportedByName: caller.displayName,
     zones: await listZones(db, robot.id, polygonColumn, zoneExisted),

@@ -9,7 +9,7 @@ import { createQueryScope, type QueryScope, runTransaction, type ServerContext }
 import { devices, robots } from '../db/schema/robots';
 import { HttpError } from '../http/errors';
 import type { Caller } from '../http/types';
-import { requireSite, requireUnarchived } from '../sites/queries';
+import { requireSite, requireTimeZone, requireUnarchived } from '../sites/queries';
 
 const MAX_WRONG_PINS_PER_HOUR = 5;
 
@@ -54,12 +54,13 @@ async function verifyPin(scope: QueryScope, serial: string, pin: string): Promis
 export async function claimRobot(
   context: ServerContext,
   caller: Caller,
-  { serial, pin, name, siteId }: ClaimInput,
+  { serial, pin, name, siteId, timeZone }: ClaimInput,
 ): Promise<string> {
   const deviceId = await verifyPin(createQueryScope(context), serial, pin);
   return runTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     if (siteId) requireUnarchived(await requireSite(db, caller.id, siteId, 'share'), now);
+    if (timeZone) await requireTimeZone(db, timeZone);
     const id = randomUUID();
     const [robot] = await db
       .insert(robots)
@@ -69,6 +70,7 @@ export async function claimRobot(
         ownerId: caller.id,
         siteId,
         name,
+        claimTimeZone: timeZone,
         claimedAt: now,
         params: { ...DEFAULT_PARAMS, robotId: id, syncState: 'synced', conflict: null },
       })

@@ -28,8 +28,8 @@ export type RobotRow = typeof robots.$inferSelect & {
 
 export type RobotIdentity = Pick<RobotRow, 'id' | 'name' | 'serial' | 'ownerId' | 'siteId'>;
 
-/** Needs `sites` in the query. */
-export const siteTimeZone = sql<string>`coalesce(${sites.timeZone}, 'UTC')`;
+/** Needs `robots` and `sites` in the query. */
+export const siteTimeZone = sql<string>`coalesce(${sites.timeZone}, ${robots.claimTimeZone})`;
 
 export function isVisibleTo(userId: string): SQL {
   return sql`(${robots.ownerId} = ${userId} or ${robots.id} = any(array(

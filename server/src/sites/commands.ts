@@ -1,12 +1,7 @@
-import {
-  type SiteChange,
-  type SiteInput,
-  UNKNOWN_TIME_ZONE_MESSAGE,
-} from '@swathline/domain/schemas/sites';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { SiteChange, SiteInput } from '@swathline/domain/schemas/sites';
+import { and, eq, isNull } from 'drizzle-orm';
 import { appendSiteEntry } from '../audit/append';
 import type { Transaction } from '../context';
-import type { Queryable } from '../db/database';
 import { violatesConstraint } from '../db/errors';
 import { workSessions } from '../db/schema/history';
 import { mappingSessions } from '../db/schema/mapping';
@@ -16,15 +11,7 @@ import { HttpError } from '../http/errors';
 import type { Caller } from '../http/types';
 import { moveRobot } from '../robots/changes';
 import { lockRobots } from '../robots/queries';
-import { requireSite, type SiteRow } from './queries';
-
-/** PostgreSQL computes the site's days, and its time zone list can differ from Node's. */
-async function requireTimeZone(db: Queryable, timeZone: string): Promise<void> {
-  const { rowCount } = await db.execute(
-    sql`select from pg_timezone_names where lower(name) = lower(${timeZone})`,
-  );
-  if (!rowCount) throw new HttpError(400, 'invalidInput', UNKNOWN_TIME_ZONE_MESSAGE);
-}
+import { requireSite, requireTimeZone, type SiteRow } from './queries';
 
 function rethrowDuplicateCode(error: unknown): never {
   throw violatesConstraint(error, SITE_CODE_INDEX)

@@ -1,5 +1,5 @@
-import type { Site } from '@swathline/domain/schemas/sites';
-import { and, eq, isNull } from 'drizzle-orm';
+import { type Site, UNKNOWN_TIME_ZONE_MESSAGE } from '@swathline/domain/schemas/sites';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { sites } from '../db/schema/sites';
 import { createNotFoundError, HttpError } from '../http/errors';
@@ -59,4 +59,12 @@ export function requireUnarchived(site: SiteRow, time: Date): void {
       `Site ${site.code} is archived. Restore it, or choose another site.`,
     );
   }
+}
+
+/** PostgreSQL computes the site's days, and its time zone list can differ from Node's. */
+export async function requireTimeZone(db: Queryable, timeZone: string): Promise<void> {
+  const { rowCount } = await db.execute(
+    sql`select from pg_timezone_names where lower(name) = lower(${timeZone})`,
+  );
+  if (!rowCount) throw new HttpError(400, 'invalidInput', UNKNOWN_TIME_ZONE_MESSAGE);
 }

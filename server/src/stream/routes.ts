@@ -42,7 +42,10 @@ export async function registerStreamRoutes(app: App, context: ServerContext): Pr
 
   app.get(
     STREAM_PATH,
-    { websocket: true, schema: { summary: 'Open a WebSocket for live status and alerts' } },
+    {
+      websocket: true,
+      schema: { hide: false, summary: 'Open a WebSocket for live status and alerts' },
+    },
     (socket, { caller }) => {
       if (!listener.isListening) return socket.terminate();
       const client = new StreamClient(context, socket, caller);

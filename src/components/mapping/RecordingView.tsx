@@ -67,7 +67,7 @@ export function RecordingView({ recording }: { recording: Recording }): ReactNod
       footer={<ActionButton label="Finish" action={finish} />}
     >
       <RecordingStatus robot={robot} recording={recording} isPaused={isPaused} failure={failure} />
-      <BluetoothBreachBanner robotId={robot.id} />
+      <BluetoothBreachBanner robotId={robot.id} staysAfterUpload />
       <Row>
         <Figure label="Points" value={formatNumber(pointCount)} />
         <Figure label="Distance" {...convertDistance(distanceM, unitSystem)} />

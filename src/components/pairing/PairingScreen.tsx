@@ -8,6 +8,7 @@ import { useApiWrite } from '@/hooks/useApi';
 import { useServices } from '@/hooks/useServices';
 import { useSites } from '@/hooks/useSites';
 import { useSubmit } from '@/hooks/useSubmit';
+import { getPhoneTimeZone } from '@/lib/format/time';
 import { SitePicker } from '../sites/SitePicker';
 import { ActionButton } from '../ui/ActionButton';
 import { Card } from '../ui/Card';
@@ -28,7 +29,9 @@ export function PairingScreen(): ReactNode {
   const selectedSerial = useWatch({ control, name: 'serial' });
 
   const claim = useSubmit(handleSubmit, async (values) => {
-    const robot = await sendWrite(robotEndpoints.claimRobot, { body: { ...values, siteId } });
+    const robot = await sendWrite(robotEndpoints.claimRobot, {
+      body: { ...values, siteId, timeZone: getPhoneTimeZone() },
+    });
     // The claim stands without Bluetooth; the dashboard offers to connect later.
     if (scanner.isInRange(robot.serial)) bluetooth.connect(robot).catch(() => {});
     router.back();

@@ -67,7 +67,7 @@ export function ParamsForm(): ReactNode {
           />
         ))}
       </Card>
-      <UnsavedChangesGuard hasChanges={hasChanges} save={save} />
+      <UnsavedChangesGuard hasChanges={hasChanges} />
     </ScreenBody>
   );
 }

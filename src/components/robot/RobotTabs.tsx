@@ -1,5 +1,5 @@
 import { router, useSegments } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -29,10 +29,12 @@ export function RobotTabs(): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(topIndex);
   if (topIndex !== -1 && topIndex !== selectedIndex) setSelectedIndex(topIndex);
 
-  function revealTab(index: number): void {
-    if (index < tabs.length / 2) scrollRef.current?.scrollTo({ x: 0 });
-    else scrollRef.current?.scrollToEnd();
-  }
+  const [barWidth, setBarWidth] = useState(0);
+  const [tabCentres, setTabCentres] = useState<Record<number, number>>({});
+  const scrollOffset = Math.max(0, (tabCentres[selectedIndex] ?? 0) - barWidth / 2);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <ScrollView
@@ -40,7 +42,7 @@ export function RobotTabs(): ReactNode {
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => revealTab(selectedIndex)}
+      onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -49,10 +51,10 @@ export function RobotTabs(): ReactNode {
           key={segment}
           role="tab"
           aria-selected={index === selectedIndex}
-          onPress={() => {
-            revealTab(index);
-            router.replace(`/robots/${id}/${segment}`);
-          }}
+          onPress={() => router.replace(`/robots/${id}/${segment}`)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTabCentres((centres) => ({ ...centres, [index]: layout.x + layout.width / 2 }))
+          }
           style={styles.target}
         >
           <View style={[styles.tab, index === selectedIndex && styles.selected]}>

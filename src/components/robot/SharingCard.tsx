@@ -6,7 +6,7 @@ import { useApiWrite } from '@/hooks/useApi';
 import { CardGroup } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
-import { UserIcon, UserPlusIcon, XIcon } from '../ui/icons';
+import { UserPlusIcon, XIcon } from '../ui/icons';
 import { ListRow } from '../ui/ListRow';
 import { PromptDialog } from '../ui/PromptDialog';
 import { EMAIL_INPUT_PROPS } from '../ui/TextField';
@@ -22,8 +22,7 @@ export function SharingCard({ robot }: { robot: Robot }): ReactNode {
         {robot.sharedWith.map((email) => (
           <ListRow
             key={email}
-            icon={UserIcon}
-            tone="neutral"
+
             title={email}
             trailing={
               <IconButton

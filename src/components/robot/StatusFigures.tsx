@@ -24,14 +24,14 @@ export function StatusFigures({ robot }: { robot: Robot }): ReactNode {
   const staleTone = isStatusStale ? 'neutral' : undefined;
   const batteryTone = staleTone ?? (status.batteryPct <= LOW_BATTERY_PCT ? 'danger' : 'success');
   return (
-    <Row gap="md" style={styles.row}>
-      <Card gap="xs" style={styles.stateCard}>
+    <Row wrap gap="md" style={styles.row}>
+      <Card gap="xs" style={styles.card}>
         <Figure label="State" value={state.value} tone={staleTone ?? state.tone} />
         <Text variant="caption" tone="neutral" numberOfLines={2}>
           {profile?.name ?? 'No active profile'}
         </Text>
       </Card>
-      <Card fill gap="xs">
+      <Card gap="xs" style={styles.card}>
         <Figure label="Battery" value={String(status.batteryPct)} unit="%" tone={staleTone} />
         <Row accessible aria-label={status.charging ? 'Charging' : 'Not charging'}>
           <View style={styles.track}>
@@ -54,7 +54,7 @@ export function StatusFigures({ robot }: { robot: Robot }): ReactNode {
 
 const useStyles = createThemedStyles((theme) => ({
   row: { alignItems: 'stretch' },
-  stateCard: { flex: 1.2 },
+  card: { flexGrow: 1, maxWidth: '100%' },
   track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: theme.border },
   level: { height: SPACING.sm, borderRadius: RADIUS.pill },
 }));

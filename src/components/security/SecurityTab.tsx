@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { usePhonePosition } from '@/hooks/usePhonePosition';
 import { useTheftTrail } from '@/hooks/useTheftTrail';
 import { canEditRobot } from '@/lib/robotConnection';
+import { ActiveAlarms } from '../events/ActiveAlarms';
 import { MapWithSheet } from '../map/MapWithSheet';
 import { PositionAge } from '../map/PositionAge';
 import { createLine, createMarker } from '../map/shapes';
@@ -45,6 +46,7 @@ export function SecurityTab(): ReactNode {
       footer={<TheftActions robot={robot} />}
     >
       <RobotBanners robot={robot} />
+      {robot.alarmCount > 0 && !robot.theftMode && <ActiveAlarms robot={robot} />}
       <SecurityDetails robot={robot} phone={phone} />
       {!phone.position && !phone.isUnavailable && (
         <Button

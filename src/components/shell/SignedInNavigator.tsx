@@ -6,8 +6,13 @@ import type { AlertTarget } from '@/adapters/platform';
 import { SignedInContext, useAppServices } from '@/hooks/useServices';
 
 function openAlert({ eventId, robotId }: AlertTarget): void {
-  if (eventId) router.push(`/events/${eventId}`);
-  else if (robotId) router.push(`/robots/${robotId}/security`);
+  if (eventId) {
+    router.push(`/events/${eventId}`);
+  } else if (robotId) {
+    // From another robot's tabs, a push would only switch that robot's tab.
+    router.dismissTo('/');
+    router.push(`/robots/${robotId}/security`);
+  }
 }
 
 export function SignedInNavigator(): ReactNode {

@@ -38,10 +38,24 @@ export function NotificationBanner(): ReactNode {
   );
 }
 
-/** A breach that this phone sees over Bluetooth. The server may not know of it yet. */
-export function BluetoothBreachBanner({ robotId }: { robotId?: string }): ReactNode {
-  const { openBreach } = useStore(useServices().breachMonitor.store);
+interface BluetoothBreachBannerProps {
+  robotId?: string;
+  /** For a screen that does not show the server's alarms. */
+  staysAfterUpload?: boolean;
+}
+
+/** A breach that this phone sees over Bluetooth, until the server knows of it. */
+export function BluetoothBreachBanner({
+  robotId,
+  staysAfterUpload,
+}: BluetoothBreachBannerProps): ReactNode {
+  const { breachMonitor, writeQueue } = useServices();
+  const { openBreach } = useStore(breachMonitor.store);
+  const isUnsent = useStore(writeQueue.store, (writes) =>
+    writes.some(({ id }) => id === openBreach?.id),
+  );
   if (!openBreach || (robotId && robotId !== openBreach.robotId)) return null;
+  if (!isUnsent && !staysAfterUpload) return null;
   return (
     <Banner
       tone="danger"

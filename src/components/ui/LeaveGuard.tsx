@@ -21,17 +21,18 @@ export function LeaveGuard({ isActive, ...dialogProps }: LeaveGuardProps): React
   );
 }
 
-/** Guards a form's changes, but lets `save` itself close the screen. */
+/** Guards a form's changes, but lets `save` close the screen once it has started. */
 export function UnsavedChangesGuard({
   hasChanges,
   save,
 }: {
   hasChanges: boolean;
-  save: Action;
+  save?: Action;
 }): ReactNode {
+  const isSaving = save?.status === 'pending' || save?.status === 'succeeded';
   return (
     <LeaveGuard
-      isActive={hasChanges && !save.isPending}
+      isActive={hasChanges && !isSaving}
       isDestructive
       title="Discard your changes?"
       message="They have not been saved."

@@ -72,8 +72,7 @@ export function createApiClient({ serverUrl, token, onUnauthorized }: ApiClientO
   const http = createAxios({
     baseURL: serverUrl,
     headers,
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
+    transformResponse: (text: string): unknown => JSON.parse(text),
   });
 
   return {

@@ -17,7 +17,7 @@ export const STYLESHEET = new Html(`<style>
   svg { display: block; box-sizing: border-box; width: 100%; margin-top: 16px; border: 1px solid #d4d4d8; }
   polygon, polyline { stroke: currentColor; stroke-linejoin: round; }
   .zone { color: #0a7a38; fill: #e4f7ea; stroke-width: 1.2; }
-  .trace { color: #155dfc; fill: none; stroke-width: 0.5; stroke-opacity: 0.7; }
+  .trace { color: #155dfc; fill: none; stroke-width: 0.7; }
   .geofence { color: #e8710a; fill: none; stroke-width: 1.5; }
   .alarm { color: #c8101e; fill: currentColor; stroke: #fff; }
   .scale { fill: none; stroke: #09090b; stroke-width: 1.5; }

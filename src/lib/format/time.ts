@@ -1,3 +1,4 @@
+import { timeZoneSchema } from '@swathline/domain/schemas/sites';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@swathline/domain/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -33,8 +34,11 @@ function readWallClock(time: Time, timeZone: string): { day: string; clock: stri
   return { day: `${year}-${month}-${day}`, clock: clock.join(':') };
 }
 
+/** UTC where the phone has an offset, such as GMT, instead of a named zone. */
 export function getPhoneTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return (
+    timeZoneSchema.safeParse(new Intl.DateTimeFormat().resolvedOptions().timeZone).data ?? 'UTC'
+  );
 }
 
 export function getLocalDay(time: Time, timeZone: string): string {

@@ -16,26 +16,31 @@ export function isParamsWriteFor(robotId: string, write: QueuedWrite): write is 
   return write.kind === 'params' && write.robotId === robotId;
 }
 
-function applyQueuedWrite(view: ParamsView, { body, refusal }: QueuedParamsWrite): ParamsView {
-  const written = {
-    ...pickVersionedParams(body),
-    version: body.appliedVersion ?? body.version + 1,
-  };
-  if (body.appliedVersion !== undefined) return applyBluetoothWrite(view, written);
-  if (refusal?.code === 'versionConflict')
-    return { ...view, syncState: 'failed', conflict: written };
-  if (refusal) return { ...view, syncState: 'failed', refusalMessage: refusal.message };
-  return { ...view, ...written, syncState: 'pending', conflict: null, isUnsent: true };
+function getWrittenParams({ body }: QueuedParamsWrite): VersionedParams {
+  return { ...pickVersionedParams(body), version: body.appliedVersion ?? body.version + 1 };
 }
 
-/** Combines the server's parameters, the phone's unsent writes and the connected robot's values. */
+function applyUnsentWrite(view: ParamsView, write: QueuedParamsWrite): ParamsView {
+  const written = getWrittenParams(write);
+  return write.body.appliedVersion === undefined
+    ? { ...view, ...written, syncState: 'pending', conflict: null, isUnsent: true }
+    : applyBluetoothWrite(view, written);
+}
+
+function applyRefusedWrite(view: ParamsView, write: QueuedParamsWrite): ParamsView {
+  return write.refusal?.code === 'versionConflict'
+    ? { ...view, syncState: 'failed', conflict: getWrittenParams(write) }
+    : { ...view, syncState: 'failed', refusalMessage: write.refusal?.message };
+}
+
+/** Combines the server's parameters, the phone's queued writes and the connected robot's values. */
 export function deriveParamsView(
   serverParams: MapParams,
-  writes: QueuedWrite[],
+  queuedWrites: QueuedWrite[],
   robotParams: VersionedParams | undefined,
 ): ParamsView {
-  const view = writes
-    .filter((write) => isParamsWriteFor(serverParams.robotId, write))
-    .reduce(applyQueuedWrite, serverParams);
-  return robotParams ? reconcileParams(view, robotParams) : view;
+  const writes = queuedWrites.filter((write) => isParamsWriteFor(serverParams.robotId, write));
+  const phoneView = writes.filter(({ refusal }) => !refusal).reduce(applyUnsentWrite, serverParams);
+  const robotView = robotParams ? reconcileParams(phoneView, robotParams) : phoneView;
+  return writes.filter(({ refusal }) => refusal).reduce(applyRefusedWrite, robotView);
 }

@@ -12,6 +12,7 @@ import {
   onFleetChange,
   updateCachedRobot,
 } from '@/lib/api/queries';
+import { createCoalescedTask } from '@/lib/coalescedTask';
 import type { LiveStream } from '@/lib/stream/LiveStream';
 import type { BleKeyring } from '../bluetooth/BleKeyring';
 import type { UserContext } from '../userContext';
@@ -24,8 +25,6 @@ export class FleetSync {
   readonly store = createStore(() => ({ isServerReachable: true }));
 
   private isRunning = false;
-  private isPrefetching = false;
-  private needsPrefetch = false;
 
   constructor(
     private readonly context: UserContext,
@@ -43,7 +42,10 @@ export class FleetSync {
     }
 
     const unsubscribeFunctions = [
-      onFleetChange(queryClient, () => void this.prefetchFleetData()),
+      onFleetChange(
+        queryClient,
+        createCoalescedTask(() => this.prefetchRobots()),
+      ),
       adapters.onReconnect(() => this.stream.connect()),
       this.stream.subscribe((event) => {
         this.store.setState({ isServerReachable: event.type !== 'connectFailed' });
@@ -70,21 +72,10 @@ export class FleetSync {
     };
   }
 
-  private async prefetchFleetData(): Promise<void> {
-    this.needsPrefetch = true;
-    if (this.isPrefetching) return;
-    this.isPrefetching = true;
-    while (this.needsPrefetch && this.isRunning) {
-      this.needsPrefetch = false;
-      await this.prefetchRobots().catch(() => {}); // The next fleet change tries again.
-    }
-    this.isPrefetching = false;
-  }
-
   private async prefetchRobots(): Promise<void> {
     const { api, queryClient } = this.context;
     const fleet = getCachedFleet(queryClient);
-    await this.keyring.retainKeys(fleet.map(({ id }) => id));
+    if (this.isRunning) await this.keyring.retainKeys(fleet.map(({ id }) => id));
     for (const { id, role, geofenceVersion, mapVersion } of fleet) {
       if (!this.isRunning) return;
       if (role === 'owner' && !this.keyring.hasKey(id)) await this.keyring.getCredentials(id);

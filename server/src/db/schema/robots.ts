@@ -41,6 +41,8 @@ export const robots = pgTable(
       .references(() => users.id),
     siteId: uuid().references(() => sites.id),
     name: text().notNull(),
+    /** Applies while the robot has no site. */
+    claimTimeZone: text().notNull().default('UTC'),
     claimedAt: defineTimestamp().notNull(),
     removedAt: defineTimestamp(),
     params: jsonb().$type<MapParams>().notNull(),
