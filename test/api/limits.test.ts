@@ -4,7 +4,13 @@ import { json } from 'node:stream/consumers';
 import { addDays } from '@swathline/domain/time';
 import { describe, expect, test } from 'vitest';
 import { createRobot } from '../support/fixtures';
-import { createCircle, createSquare, createStripes, toPosition } from '../support/geometry';
+import {
+  createCircle,
+  createSquare,
+  createStar,
+  createStripes,
+  toPosition,
+} from '../support/geometry';
 import { setUpServer } from '../support/setUpServer';
 
 const server = await setUpServer();
@@ -94,9 +100,7 @@ describe.each([
 });
 
 test('refuses a boundary with millions of crossings', async () => {
-  const star = Array.from({ length: 50_000 }, (_, index) =>
-    toPosition([100 * Math.cos(index * 2.4), 100 * Math.sin(index * 2.4)]),
-  );
+  const star = createStar(50_000);
   expect((await (await createRobot(server)).postMappingSession(star)).data.code).toBe(
     'selfIntersecting',
   );

@@ -44,3 +44,10 @@ export function createStripes(pointCount, startMs, stripePointCount = 200) {
     return [Number(lat.toFixed(8)), Number(lon.toFixed(8)), startMs + index * 1000];
   });
 }
+
+/** Each edge crosses about half of the others. */
+export function createStar(pointCount) {
+  return Array.from({ length: pointCount }, (_, index) =>
+    toPosition([100 * Math.cos(index * 2.4), 100 * Math.sin(index * 2.4)]),
+  );
+}

@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { createSquare, parsePath, toMetres, toPosition } from '../../../test/support/geometry';
+import {
+  createSquare,
+  createStar,
+  parsePath,
+  toMetres,
+  toPosition,
+} from '../../../test/support/geometry';
 import { validateBoundary } from './boundary';
 import { findGaps } from './gaps';
 import { findTrim } from './trim';
@@ -40,9 +46,7 @@ describe('validateBoundary', () => {
   });
 
   test('stops searching after 200 crossings', () => {
-    const star = Array.from({ length: 5000 }, (_, index) =>
-      toPosition([100 * Math.cos(index * 2.4), 100 * Math.sin(index * 2.4)]),
-    );
+    const star = createStar(5000);
     expect(validateBoundary(star).crossings).toHaveLength(200);
   });
 
