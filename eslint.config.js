@@ -29,7 +29,7 @@ export default defineConfig(
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },
-    settings: { 'import/resolver': { typescript: {} } },
+    settings: { 'import/resolver': { typescript: {} }, 'import/ignore': ['node_modules'] },
     rules: {
       'simple-import-sort/imports': [
         'error',
@@ -37,6 +37,11 @@ export default defineConfig(
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'max-lines': ['error', 300],
+      // TypeScript checks these, and they parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/default': 'off',
     },
   },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },

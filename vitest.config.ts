@@ -11,6 +11,7 @@ export default defineConfig({
     ],
     // Differs from UTC and from the test sites, so that no result depends on the machine's zone.
     env: { TZ: 'America/New_York' },
+    globalSetup: 'test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000, interval: 20 } },

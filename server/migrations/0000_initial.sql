@@ -303,6 +303,8 @@ CREATE INDEX "audit_entries_robot_id_at_index" ON "audit_entries" USING btree ("
 CREATE UNIQUE INDEX "events_uncleared_type_unique" ON "events" USING btree ("robot_id","type") WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE INDEX "events_robot_id_at_id_index" ON "events" USING btree ("robot_id","at","id");--> statement-breakpoint
 CREATE INDEX "events_robot_id_type_at_index" ON "events" USING btree ("robot_id","type","at");--> statement-breakpoint
+CREATE INDEX "events_robot_id_severity_at_index" ON "events" USING btree ("robot_id","severity","at");--> statement-breakpoint
+CREATE INDEX "events_acknowledged_index" ON "events" USING btree ("robot_id","at") WHERE "events"."ack_at" is not null;--> statement-breakpoint
 CREATE INDEX "events_active_index" ON "events" USING btree ("robot_id","at") WHERE active;--> statement-breakpoint
 CREATE INDEX "work_sessions_robot_id_end_index" ON "work_sessions" USING btree ("robot_id","end");--> statement-breakpoint
 CREATE INDEX "work_sessions_site_id_index" ON "work_sessions" USING btree ("site_id");--> statement-breakpoint

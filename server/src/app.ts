@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MAX_BODY_BYTES } from '@swathline/domain/limits';
@@ -48,7 +47,7 @@ export async function buildServer({
   app.setNotFoundHandler(handleNotFound);
 
   await registerPlugins?.(app);
-  await app.register(helmet);
+
   await app.register(websocket, { options: { maxPayload: MAX_STREAM_MESSAGE_BYTES } });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

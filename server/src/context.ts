@@ -39,9 +39,9 @@ export function runTransaction<Result>(
   run: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return runOnConnection(database, (connection) =>
-    connection.transaction((db) =>
+    connection.transaction(() =>
       run({
-        db,
+        db: connection,
         now: clock.getNow(),
         enqueueMail: (job) => mailQueue.enqueueJob(job, connection.$client),
       }),

@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { registerAccountRoutes } from './accounts/routes';
@@ -25,6 +26,7 @@ import { registerTheftRoutes } from './theft/routes';
 
 export function registerRoutes(app: App, context: ServerContext): void {
   app.register(async (publicScope: App) => {
+    await publicScope.register(helmet);
     publicScope.get(
       '/health',
       {
@@ -45,6 +47,7 @@ export function registerRoutes(app: App, context: ServerContext): void {
   });
 
   app.register(async (userScope: App) => {
+    await userScope.register(helmet);
     requireUserToken(userScope, context);
     registerAccountRoutes(userScope, context);
     registerSiteRoutes(userScope, context);
@@ -63,6 +66,7 @@ export function registerRoutes(app: App, context: ServerContext): void {
     await registerStreamRoutes(userScope, context);
   });
 
+  // No browser security headers here: they would triple each answer on a metered connection.
   app.register(async (deviceScope: App) => {
     requireDeviceToken(deviceScope, context);
     registerTelemetryRoutes(deviceScope, context);

@@ -1,13 +1,17 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-/** Runs the production entry, or another that logs its address, on a free loopback port. */
+export function buildServerBundle() {
+  execSync('npm run --silent preserver', { stdio: 'inherit' });
+}
+
+/** Runs the production bundle, or another entry that logs its address, on a free loopback port. */
 export async function startServerProcess(
   { databaseUrl, smtpUrl },
-  entryPath = 'server/src/main.ts',
+  nodeArguments = ['server/dist/main.js'],
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
@@ -24,7 +28,7 @@ export async function startServerProcess(
       const match = /listening at (http:[^"]+)/.exec(line);
       if (match) resolve(match[1]);
     });
-    exitCode.then((code) => reject(new Error(`${entryPath} exited with code ${code}`)));
+    exitCode.then((code) => reject(new Error(`${nodeArguments.at(-1)} exited with code ${code}`)));
   });
   return {
     url,

@@ -11,8 +11,10 @@ export function computeDistanceM(from: GeoPoint, to: GeoPoint): number {
 }
 
 export function computeLengthM(path: readonly GeoPoint[]): number {
-  if (path.length === 0) return 0;
-  const points = path.map(fitProjection(path).project);
+  return path.length === 0 ? 0 : computePlanarLength(path.map(fitProjection(path).project));
+}
+
+export function computePlanarLength(points: readonly PlanarPoint[]): number {
   let lengthM = 0;
   for (let index = 1; index < points.length; index++) {
     lengthM += computePlanarDistance(points[index - 1], points[index]);
@@ -27,8 +29,10 @@ export function computeTriangleArea(a: PlanarPoint, b: PlanarPoint, c: PlanarPoi
 
 /** The shoelace formula on local projected metres, for either winding. */
 export function computeAreaM2(polygon: readonly GeoPoint[]): number {
-  if (polygon.length < 3) return 0;
-  const ring = polygon.map(fitProjection(polygon).project);
+  return polygon.length < 3 ? 0 : computePlanarArea(polygon.map(fitProjection(polygon).project));
+}
+
+export function computePlanarArea(ring: readonly PlanarPoint[]): number {
   let signedAreaM2 = 0;
   for (let index = 2; index < ring.length; index++) {
     signedAreaM2 += computeTriangleArea(ring[0], ring[index - 1], ring[index]);

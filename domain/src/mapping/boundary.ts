@@ -1,5 +1,5 @@
 import { findSelfIntersections, type Intersection } from '../geometry/intersections';
-import { computeAreaM2, computeLengthM, computeTriangleArea } from '../geometry/measure';
+import { computePlanarArea, computePlanarLength, computeTriangleArea } from '../geometry/measure';
 import { fitProjection, type PlanarPoint, toLatLon } from '../geometry/projection';
 import type { GeoPoint, LatLon } from '../schemas/primitives';
 
@@ -49,17 +49,17 @@ function computeSweptAreaM2(ring: PlanarPoint[]): number {
 
 export function validateBoundary(points: readonly GeoPoint[]): Boundary {
   const polygon = normalizePolygon(points);
-  const boundary: Boundary = {
-    polygon,
-    areaM2: computeAreaM2(polygon),
-    problem: null,
-    crossings: [],
-  };
-  if (polygon.length < 3) return { ...boundary, problem: 'tooFewPoints' };
+  if (polygon.length < 3) return { polygon, areaM2: 0, problem: 'tooFewPoints', crossings: [] };
 
   const { project, unproject } = fitProjection(polygon);
   const ring = polygon.map(project);
-  if (computeSweptAreaM2(ring) <= MIN_AREA_PER_LENGTH_M * computeLengthM(polygon)) {
+  const boundary: Boundary = {
+    polygon,
+    areaM2: computePlanarArea(ring),
+    problem: null,
+    crossings: [],
+  };
+  if (computeSweptAreaM2(ring) <= MIN_AREA_PER_LENGTH_M * computePlanarLength(ring)) {
     return { ...boundary, problem: 'noArea' };
   }
 

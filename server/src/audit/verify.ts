@@ -1,6 +1,6 @@
 import type { AuditChange } from '@swathline/domain/schemas/audit';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/database';
+import { type Database, type Queryable, runOnConnection } from '../db/database';
 import { auditChains, auditEntries } from '../db/schema/audit';
 import { events } from '../db/schema/events';
 import { workSessions } from '../db/schema/history';
@@ -102,14 +102,16 @@ async function verifyChain(
 /** Describes the first record that differs from the audit log, or returns null. */
 export function verifyAuditLog(database: Database): Promise<string | null> {
   // One snapshot, so that entries appended by a running server are not seen as differences.
-  return database.transaction(
-    async (db) => {
-      for (const chain of await db.select().from(auditChains).orderBy(auditChains.ownerId)) {
-        const difference = await verifyChain(db, chain);
-        if (difference) return difference;
-      }
-      return null;
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  return runOnConnection(database, (db) =>
+    db.transaction(
+      async () => {
+        for (const chain of await db.select().from(auditChains).orderBy(auditChains.ownerId)) {
+          const difference = await verifyChain(db, chain);
+          if (difference) return difference;
+        }
+        return null;
+      },
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    ),
   );
 }

@@ -1,16 +1,22 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIGRATION_LOCK_ID = 0x53574c4e;
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+/** Resolved through the package, because this file runs both from `src/` and bundled in `dist/`. */
+const PACKAGE_DIRECTORY = dirname(
+  createRequire(import.meta.url).resolve('@swathline/server/package.json'),
+);
 
 /** The pool, or one of its connections inside a transaction. */
-export type Queryable = NodePgDatabase;
+export type Queryable = NodePgDatabase & { $client: Pick<pg.Pool, 'query'> };
 export type Database = NodePgDatabase & { $client: pg.Pool };
 type Connection = NodePgDatabase & { $client: pg.PoolClient };
+
+const connections = new WeakMap<pg.PoolClient, Connection>();
 
 export function openDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
@@ -31,7 +37,9 @@ export async function runOnConnection<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await run(drizzle(client, { casing: 'snake_case' }));
+    const connection = connections.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    connections.set(client, connection);
+    return await run(connection);
   } finally {
     client.release();
   }
@@ -54,6 +62,6 @@ export function runWithMigrationLock<Result>(
 
 export function migrateDatabase(database: Database): Promise<void> {
   return runWithMigrationLock(database, () =>
-    migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY }),
+    migrate(database, { migrationsFolder: join(PACKAGE_DIRECTORY, 'migrations') }),
   );
 }

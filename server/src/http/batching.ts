@@ -1,28 +1,36 @@
 import DataLoader from 'dataloader';
 
 const MAX_BATCH_SIZE = 200;
-/** How long a batch waits for the previous one, so that a slow batch does not delay the rest. */
-const MAX_WAIT_MS = 20;
+/** While PostgreSQL works on one batch, this process prepares the other. */
+const CONCURRENT_BATCHES = 2;
+/** A batch that takes longer gives up its slot, so that it does not delay the rest. */
+const SLOT_TIMEOUT_MS = 20;
 
-/** Groups the inputs that arrive while the previous batch runs into one call of `runBatch`. */
+/** Groups the inputs that arrive while earlier batches run into one call of `runBatch`. */
 export function createBatcher<Input, Output>(
   runBatch: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
 ): (input: Input) => Promise<Output> {
-  let previousBatch = Promise.resolve();
-  const loader = new DataLoader<Input, Output>(
-    (inputs) => {
-      const batch = runBatch(inputs);
-      previousBatch = new Promise((resolve) => {
-        setTimeout(resolve, MAX_WAIT_MS);
-        void Promise.allSettled([batch]).then(() => resolve());
-      });
-      return batch;
-    },
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: (dispatch) => void previousBatch.then(() => setImmediate(dispatch)),
-    },
-  );
+  const slots = new Set<Promise<unknown>>();
+
+  function runInSlot(inputs: readonly Input[]): Promise<(Output | Error)[]> {
+    const batch = runBatch(inputs);
+    const slot: Promise<unknown> = new Promise((resolve) => {
+      setTimeout(resolve, SLOT_TIMEOUT_MS);
+      batch.then(resolve, resolve);
+    }).then(() => slots.delete(slot));
+    slots.add(slot);
+    return batch;
+  }
+
+  function scheduleBatch(dispatch: () => void): void {
+    const freeSlot = slots.size < CONCURRENT_BATCHES ? Promise.resolve() : Promise.race(slots);
+    void freeSlot.then(() => setImmediate(dispatch));
+  }
+
+  const loader = new DataLoader(runInSlot, {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: scheduleBatch,
+  });
   return (input) => loader.load(input);
 }

@@ -20,6 +20,10 @@ export function createNotFoundError(recordName: string): HttpError {
   );
 }
 
+export function createDeviceTokenError(): HttpError {
+  return new HttpError(401, 'unauthorized', 'The device token is not valid');
+}
+
 export function createRateLimitError(reason: string, now: Date, retryAt: Date): HttpError {
   const retryAfterS = Math.ceil((retryAt.getTime() - now.getTime()) / SECOND_MS);
   const wait = retryAfterS > 60 ? `${Math.ceil(retryAfterS / 60)} min` : `${retryAfterS} s`;

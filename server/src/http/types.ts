@@ -22,5 +22,11 @@ declare module 'fastify' {
     caller: Caller;
     /** Set on routes that require a device token. */
     deviceId: string;
+    deviceTokenHash: string;
+  }
+
+  interface FastifyContextConfig {
+    /** The handler compares `deviceTokenHash` in its own transaction, so a cached token may pass. */
+    rechecksDeviceToken?: boolean;
   }
 }

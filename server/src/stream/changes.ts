@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
 
@@ -26,6 +25,6 @@ export async function publishChange(
 ): Promise<void> {
   for (let start = 0; start < ids.length; start += MAX_IDS_PER_NOTIFICATION) {
     const change: Change = { topic, ids: ids.slice(start, start + MAX_IDS_PER_NOTIFICATION) };
-    await db.execute(sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(change)})`);
+    await db.$client.query('select pg_notify($1, $2)', [CHANGE_CHANNEL, JSON.stringify(change)]);
   }
 }

@@ -1,6 +1,7 @@
 import type { TelemetryResult } from '@swathline/domain/schemas/telemetry';
 import type { Transaction } from '../context';
 import type { GeofenceLoader } from '../geofence/cache';
+import { createDeviceTokenError, type HttpError } from '../http/errors';
 import { publishChange } from '../stream/changes';
 import { lockDevices, storeLiveStates } from './devices';
 import { createIncomingReports } from './reports';
@@ -16,28 +17,12 @@ import { applyTheftRule } from './rules/theft';
 import { clearTrackedEvent } from './trackedEvents';
 import type { IncomingReport, IngestItem, LiveState, TelemetryUpload } from './types';
 
-/** Stores and evaluates a batch of uploads. Returns the instructions for each. */
-export async function ingestUploads(
+/** Applies the rules to `newReports`, and returns the live states that changed. */
+async function evaluateReports(
   transaction: Transaction,
-  loadGeofences: GeofenceLoader,
-  uploads: readonly TelemetryUpload[],
-): Promise<TelemetryResult[]> {
-  const { db } = transaction;
-  const devices = await lockDevices(
-    db,
-    uploads.map(({ deviceId }) => deviceId),
-  );
-  const items = uploads.map((upload, index): IngestItem => ({
-    upload,
-    device: devices[index],
-    reports: createIncomingReports(upload, devices[index]),
-  }));
-  await classifyFixes(db, loadGeofences, items);
-  const newReports = await insertNewReports(
-    db,
-    items.flatMap(({ reports }) => reports),
-  );
-
+  items: IngestItem[],
+  newReports: Set<IncomingReport>,
+): Promise<LiveState[]> {
   const changedStates = new Map<string, LiveState>();
   const lateReports: { robotId: string; report: IncomingReport }[] = [];
   for (const { upload, device, reports } of items) {
@@ -62,8 +47,39 @@ export async function ingestUploads(
   // Last, because a late report's stored neighbours include the other reports of this batch.
   for (const { robotId, report } of lateReports)
     await evaluateLateReport(transaction, robotId, report);
+  return [...changedStates.values()];
+}
 
-  await storeLiveStates(db, [...changedStates.values()]);
-  await publishChange(db, 'status', [...changedStates.keys()]);
-  return devices.map(createInstructions);
+/** Stores and evaluates a batch of uploads. Returns the instructions or the refusal for each. */
+export async function ingestUploads(
+  transaction: Transaction,
+  loadGeofences: GeofenceLoader,
+  uploads: readonly TelemetryUpload[],
+): Promise<(TelemetryResult | HttpError)[]> {
+  const { db } = transaction;
+  const devices = await lockDevices(
+    db,
+    uploads.map(({ deviceId }) => deviceId),
+  );
+  const items = uploads.map((upload, index): IngestItem | null => {
+    const device = devices[index];
+    return upload.tokenHash === device.tokenHash
+      ? { upload, device, reports: createIncomingReports(upload, device) }
+      : null;
+  });
+  const authorizedItems = items.filter((item) => item !== null);
+
+  await classifyFixes(db, loadGeofences, authorizedItems);
+  const newReports = await insertNewReports(
+    db,
+    authorizedItems.flatMap(({ reports }) => reports),
+  );
+  const changedStates = await evaluateReports(transaction, authorizedItems, newReports);
+  await storeLiveStates(db, changedStates);
+  await publishChange(
+    db,
+    'status',
+    changedStates.map(({ robotId }) => robotId),
+  );
+  return items.map((item) => (item ? createInstructions(item.device) : createDeviceTokenError()));
 }

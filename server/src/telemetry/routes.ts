@@ -11,8 +11,16 @@ export function registerTelemetryRoutes(app: App, context: ServerContext): void 
   const ingestUpload = createBatchedIngest(context);
   app.route({
     ...deviceEndpoints.sendTelemetry,
-    handler: ({ deviceId, body }) =>
-      ingestUpload({ deviceId, body, receivedAt: context.clock.getNow() }),
+    config: { rechecksDeviceToken: true },
+    // `createInstructions` builds exactly the response type, so it is not validated again.
+    serializerCompiler: () => JSON.stringify,
+    handler: ({ deviceId, deviceTokenHash, body }) =>
+      ingestUpload({
+        deviceId,
+        tokenHash: deviceTokenHash,
+        body,
+        receivedAt: context.clock.getNow(),
+      }),
   });
 }
 

@@ -4,6 +4,8 @@ import { toPosition } from '../../../test/support/geometry';
 import { getBody, listAllItems } from '../../../test/support/httpClient';
 import { setUpServer } from '../../../test/support/setUpServer';
 import { INSIDE, OUTSIDE } from '../../../test/support/TestRobot';
+import { replaceDeviceToken } from '../admin/devices';
+import { computeSha256 } from '../auth/secrets';
 import { createBatchedIngest } from './batch';
 
 const server = await setUpServer();
@@ -61,6 +63,14 @@ test('keeps the device time beside the corrected time', async () => {
   ).toEqual([{ at: new Date(robot.getTime(-30)), device_at: '1980-01-06T00:00:00Z' }]);
 });
 
+test('refuses a replaced token at once, and stores nothing from it', async () => {
+  const robot = await createRobot(server);
+  await robot.sendReports({});
+  await replaceDeviceToken(server.database, robot.device.serial);
+  expect((await robot.postTelemetry([{}])).status).toBe(401);
+  expect((await robot.read('/positions')).items).toHaveLength(1);
+});
+
 test('pages through positions that share one time', async () => {
   const robot = await createRobot(server);
   for (let index = 0; index < 3; index++) await getBody(robot.postTelemetry(Array(700).fill({})));
@@ -78,6 +88,7 @@ test('an upload that the database rejects fails alone in its batch', async () =>
     [80, null, 79].map((batteryPct) =>
       ingestUpload({
         deviceId,
+        tokenHash: computeSha256(robot.device.deviceToken),
         receivedAt: server.clock.getNow(),
         body: { sentAt: robot.getTime(), reports: [robot.createReport({ batteryPct })] },
       }),

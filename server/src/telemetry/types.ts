@@ -6,6 +6,7 @@ import type { Claim } from '../robots/claims';
 
 export interface TelemetryUpload {
   deviceId: string;
+  tokenHash: string;
   receivedAt: Date;
   body: TelemetryRequest;
 }
@@ -27,6 +28,7 @@ export interface TrackedRobot extends Claim {
 }
 
 export interface TrackedDevice {
+  tokenHash: string;
   claimVersion: number;
   /** Current and ended claims. */
   claims: TrackedRobot[];

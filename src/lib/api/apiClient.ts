@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointOutput } from '@swathline/domain/endpoints/endpoint';
 import { errorSchema } from '@swathline/domain/schemas/primitives';
-import { create as createAxios, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, create as createAxios, isAxiosError } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 180_000;

@@ -1,5 +1,5 @@
 import type { EventType, Severity } from '@swathline/domain/schemas/events';
-import { isNull, sql } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -45,6 +45,8 @@ export const events = pgTable(
       .where(isNull(table.clearedAt)),
     index().on(table.robotId, table.at, table.id),
     index().on(table.robotId, table.type, table.at),
+    index().on(table.robotId, table.severity, table.at),
+    index('events_acknowledged_index').on(table.robotId, table.at).where(isNotNull(table.ackAt)),
     index('events_active_index')
       .on(table.robotId, table.at)
       .where(sql`active`),

@@ -1,0 +1,1 @@
+export { buildServerBundle as setup } from './serverProcess';
