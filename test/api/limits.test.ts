@@ -4,13 +4,7 @@ import { json } from 'node:stream/consumers';
 import { addDays } from '@swathline/domain/time';
 import { describe, expect, test } from 'vitest';
 import { createRobot } from '../support/fixtures';
-import {
-  createCircle,
-  createSquare,
-  createStar,
-  createStripes,
-  toPosition,
-} from '../support/geometry';
+import { createCircle, createSquare, createStar, createStripes } from '../support/geometry';
 import { setUpServer } from '../support/setUpServer';
 
 const server = await setUpServer();

@@ -70,3 +70,22 @@ test('only a stalled WebSocket client is dropped', async () => {
   await expect.poll(stalled.isClosed, { timeout: 3 * HEARTBEAT_INTERVAL_MS }).toBe(true);
   expect(healthy.isClosed()).toBe(false);
 });
+
+test("a lock held on one robot does not stop another robot's ingest", async () => {
+  const { server, robot } = await startBehindProxy();
+  const otherRobot = await createRobot(server);
+  const lockHolder = await server.database.$client.connect();
+  onTestFinished(() => lockHolder.release(true));
+  await lockHolder.query(`begin; select from robots where id = '${robot.id}' for update`);
+  for (let count = 1; count <= 10; count++) {
+    robot.postTelemetry([{}]).catch(() => {});
+    await expect
+      .poll(() =>
+        server.runSql(
+          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+        ),
+      )
+      .toHaveLength(count);
+  }
+  expect((await otherRobot.postTelemetry([{}])).status).toBe(200);
+});

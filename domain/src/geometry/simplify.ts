@@ -3,7 +3,9 @@ import type { GeoPoint } from '../schemas/primitives';
 import { fitProjection } from './projection';
 
 /** Douglas-Peucker is quadratic on a back-and-forth path, so it runs on slices of this length. */
-const SLICE_POINTS = 1000;
+const SLICE_POINTS = 250;
+/** A path that stays this many times over its limit is too dense to keep its shape anyway. */
+const MAX_EXCESS_FACTOR = 10;
 const INITIAL_TOLERANCE_M = 0.05;
 const TOLERANCE_GROWTH = 1.5;
 
@@ -36,7 +38,12 @@ export function limitPointCount<Point extends GeoPoint>(
   let limitedPath = path;
   let toleranceM = INITIAL_TOLERANCE_M;
   while (limitedPath.length > Math.max(2, maxPointCount)) {
-    limitedPath = simplifyPath(limitedPath, toleranceM);
+    const interior = simplifyPath(limitedPath, toleranceM).slice(1, -1);
+    limitedPath = [
+      path[0],
+      ...sampleEvenly(interior, Math.max(SLICE_POINTS, maxPointCount) * MAX_EXCESS_FACTOR),
+      path[path.length - 1],
+    ];
     toleranceM *= TOLERANCE_GROWTH;
   }
   return limitedPath;

@@ -12,7 +12,7 @@ export const BOUNDARY_PROBLEM_MESSAGES = {
   selfIntersecting: 'The boundary crosses itself',
   tooComplex: 'The boundary has too many long, overlapping edges',
 };
-export type BoundaryProblem = keyof typeof BOUNDARY_PROBLEM_MESSAGES;
+type BoundaryProblem = keyof typeof BOUNDARY_PROBLEM_MESSAGES;
 
 export interface Crossing extends Omit<Intersection, 'point'> {
   point: LatLon;

@@ -1,13 +1,13 @@
 import { computeDistanceOutsideM, preparePolygon } from '../geometry/containment';
 import { computeLengthM, computePlanarDistance } from '../geometry/measure';
 import { createProjection } from '../geometry/projection';
-import { limitTotalPointCount } from '../geometry/simplify';
+import { limitTotalPointCount, simplifyPath } from '../geometry/simplify';
 import type { LatLon } from '../schemas/primitives';
 
 /** A zone is simplified to this tolerance when it becomes part of a geofence. */
 export const ZONE_SIMPLIFICATION_M = 0.05;
 
-const COVERAGE_TOLERANCE_M = 2 * ZONE_SIMPLIFICATION_M;
+const COVERAGE_TOLERANCE_M = 3 * ZONE_SIMPLIFICATION_M;
 const MIN_SAMPLE_SPACING_M = 0.5;
 const MAX_SAMPLES = 2000;
 
@@ -25,7 +25,9 @@ function sampleEdge(from: LatLon, to: LatLon, spacingM: number): LatLon[] {
  * position noise and is no work area. Edges are sampled, because a corridor has both ends inside.
  */
 export function reachesOutside(shapes: LatLon[][], geofencePolygons: LatLon[][]): boolean {
-  const polygons = geofencePolygons.map(preparePolygon);
+  const polygons = geofencePolygons.map((polygon) =>
+    preparePolygon(simplifyPath(polygon, ZONE_SIMPLIFICATION_M)),
+  );
   const outlines = limitTotalPointCount(
     shapes.map((shape) => [...shape, shape[0]]),
     MAX_SAMPLES,

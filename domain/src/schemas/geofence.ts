@@ -27,7 +27,6 @@ export const geofenceWriteSchema = z.object({
   bufferM: bufferSchema.default(DEFAULT_BUFFER_M),
   version: versionSchema.describe('The version that the caller last read; 0 without a geofence.'),
 });
-export type GeofenceWrite = z.infer<typeof geofenceWriteSchema>;
 
 export const geofenceSchema = z.object({
   robotId: idSchema,

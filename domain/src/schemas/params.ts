@@ -26,7 +26,7 @@ export const versionedParamsSchema = z.object({
 });
 export type VersionedParams = z.infer<typeof versionedParamsSchema>;
 
-export const syncStateSchema = z.enum(['synced', 'pending', 'failed']);
+const syncStateSchema = z.enum(['synced', 'pending', 'failed']);
 export type SyncState = z.infer<typeof syncStateSchema>;
 
 export const mapParamsSchema = versionedParamsSchema.extend({

@@ -58,9 +58,11 @@ export function createSixDigitSchema(label: string): z.ZodString {
     .regex(/^\d{6}$/, `The ${label} has 6 digits`);
 }
 
+const MAX_REPORTED_ISSUES = 1000;
+
 /**
- * An input array whose length is checked before its items. `z.array().max()` validates every item
- * first, which is slow for an oversized body.
+ * An input array that fails fast: at its length, or at the first invalid item of a long array.
+ * `z.array().max()` alone would first build an issue for every invalid item.
  */
 export function createBoundedArraySchema<Item extends z.ZodType>(
   itemSchema: Item,
@@ -69,8 +71,12 @@ export function createBoundedArraySchema<Item extends z.ZodType>(
 ): z.ZodType<z.output<Item>[]> {
   const message = `At most ${maxLength.toLocaleString('en-US')} ${itemLabel} are allowed`;
   return z.preprocess((value, context) => {
-    if (Array.isArray(value) && value.length > maxLength) context.addIssue(message);
-    return value;
+    if (!Array.isArray(value)) return value;
+    const items: unknown[] = value;
+    if (items.length > maxLength) context.addIssue(message);
+    if (items.length > maxLength || items.length <= MAX_REPORTED_ISSUES) return items;
+    const invalidIndex = items.findIndex((item) => !itemSchema.safeParse(item).success);
+    return invalidIndex === -1 ? items : items.slice(0, invalidIndex + 1);
   }, z.array(itemSchema).max(maxLength));
 }
 

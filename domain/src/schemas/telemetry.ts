@@ -10,7 +10,7 @@ import {
   versionSchema,
 } from './primitives';
 
-export const robotStateSchema = z.enum([
+const robotStateSchema = z.enum([
   'idle',
   'mowing',
   'returning',
@@ -48,7 +48,6 @@ export type Reading = z.infer<typeof readingSchema>;
 const deviceTimestampSchema = z.iso.datetime({ offset: true });
 
 const telemetryReportSchema = readingSchema.extend({ id: idSchema, at: deviceTimestampSchema });
-export type TelemetryReport = z.infer<typeof telemetryReportSchema>;
 
 export const telemetryRequestSchema = z.object({
   sentAt: deviceTimestampSchema,

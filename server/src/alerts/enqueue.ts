@@ -13,7 +13,7 @@ export async function enqueueEventAlerts(
   robot: RobotRow,
   event: typeof events.$inferSelect,
 ): Promise<void> {
-  if (!robot.isMonitored) return;
+  if (!robot.isMonitored || robot.removedAt) return;
   const { id: eventId, robotId, type, severity } = event;
   const userIds = [robot.ownerId, ...robot.supervisors.map(({ id }) => id)];
   const preferences = await transaction.db

@@ -5,6 +5,9 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Together these keep a frozen process's locks from using up the other processes' connections. */
+const LOCK_TIMEOUT_MS = 4000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const MIGRATION_LOCK_ID = 0x53574c4e;
 /** Resolved through the package, because this file runs both from `src/` and bundled in `dist/`. */
 const PACKAGE_DIRECTORY = dirname(
@@ -23,6 +26,8 @@ export function openDatabase(databaseUrl: string): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // A lost connection rejects its queries and leaves the pool. It also emits `error`, which would
   // end the process without a listener.
@@ -51,7 +56,9 @@ export function runWithMigrationLock<Result>(
   run: () => Promise<Result>,
 ): Promise<Result> {
   return runOnConnection(database, async ({ $client }) => {
-    await $client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await $client.query(
+      `set local lock_timeout = 0; select pg_advisory_lock(${MIGRATION_LOCK_ID})`,
+    );
     try {
       return await run();
     } finally {

@@ -3,6 +3,8 @@ import pg from 'pg';
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+/** Lock timeout and deadlock. */
+const LOCK_CONFLICT_SQLSTATES = ['55P03', '40P01'];
 /** node-postgres gives these errors no code. */
 const UNAVAILABLE_MESSAGE = /Connection terminated|connection error|timeout exceeded when trying/;
 
@@ -17,6 +19,11 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     return cause.severity === 'FATAL' || UNAVAILABLE_SQLSTATE.test(cause.code ?? '');
   if (cause instanceof AggregateError) return cause.errors.some(isDatabaseUnavailable);
   return cause instanceof Error && ('syscall' in cause || UNAVAILABLE_MESSAGE.test(cause.message));
+}
+
+export function isLockConflict(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && LOCK_CONFLICT_SQLSTATES.includes(cause.code ?? '');
 }
 
 export function violatesConstraint(error: unknown, constraintName: string): boolean {

@@ -10,6 +10,7 @@ import { robots } from '../db/schema/robots';
 import { HttpError } from '../http/errors';
 import type { Caller } from '../http/types';
 import { type RobotRow, selectRobots } from '../robots/queries';
+import { findSiteAt } from '../sites/siteAtTime';
 import { publishChange } from '../stream/changes';
 
 export type EventRow = typeof events.$inferSelect;
@@ -25,6 +26,9 @@ export interface EventInterval extends Pick<
   /** 0 without a geofence. */
   geofenceVersion: number;
   observer: 'server' | 'phone';
+  /** The first and the newest fix of a breach in telemetry, for matching it with a phone's. */
+  observedFrom?: Date;
+  observedUntil?: Date;
 }
 
 /** Stores an event with its alerts and returns its id. The caller holds the robot's lock. */
@@ -33,11 +37,13 @@ export async function raiseEvent(
   { observer, ...interval }: EventInterval,
 ): Promise<string> {
   const [robot] = await selectRobots(transaction, eq(robots.id, interval.robotId));
+  const { siteCode } = await findSiteAt(transaction, robot, interval.at);
   const [event] = await transaction.db
     .insert(events)
     .values({
       ...interval,
-      siteCode: robot.siteCode,
+      siteCode,
+      triggeredAt: interval.at,
       severity: interval.severity ?? EVENT_TYPES[interval.type].severity,
       geofenceVersion: interval.geofenceVersion || null,
       seenByServer: observer === 'server',
@@ -93,4 +99,13 @@ export async function acknowledgeEvent(
     eventType: event.type,
     note,
   });
+}
+
+export async function updateEvent(
+  { db }: Transaction,
+  { id, robotId }: EventRow,
+  changes: Partial<typeof events.$inferInsert>,
+): Promise<void> {
+  await db.update(events).set(changes).where(eq(events.id, id));
+  await publishChange(db, 'recordsChanged', [robotId]);
 }

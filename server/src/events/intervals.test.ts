@@ -100,3 +100,32 @@ test("older telemetry does not clear a phone's open event", async () => {
   await robot.sendReports({ ageS: 120 }, { ageS: 60 });
   expect(await robot.listEvents()).toMatchObject([{ clearedAt: null }]);
 });
+
+test("a backlog's earlier breach leaves a phone's later one alone", async () => {
+  const robot = await createFencedRobot(server);
+  await uploadBreach(robot, -600, -570);
+  await robot.sendReports(
+    { ...OUTSIDE, ageS: 3600 },
+    { ...OUTSIDE, ageS: 3540 },
+    { ageS: 3480 },
+    { ageS: 3420 },
+  );
+  expect((await robot.listEvents()).map(({ at }) => at)).toEqual([
+    robot.getTime(-600),
+    robot.getTime(-3540),
+  ]);
+});
+
+test('continues the event of a phone that disconnected between the two outside fixes', async () => {
+  const robot = await createFencedRobot(server);
+  await uploadBreach(robot, -40, -5);
+  await robot.sendReports({ ...OUTSIDE, ageS: 10 }, OUTSIDE);
+  expect(await robot.listEvents()).toMatchObject([{ clearedAt: null }]);
+});
+
+test("a phone cannot backdate the server's event", async () => {
+  const robot = await createFencedRobot(server);
+  await robot.sendReports(OUTSIDE, OUTSIDE);
+  const [{ id, at }] = await robot.listEvents();
+  expect(await uploadBreach(robot, -86_400, 0, id)).toMatchObject({ id, at });
+});

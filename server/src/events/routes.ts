@@ -4,7 +4,7 @@ import { addMs } from '@swathline/domain/time';
 import { and, eq, isNull } from 'drizzle-orm';
 import { createQueryScope, type ServerContext } from '../context';
 import { robots } from '../db/schema/robots';
-import { HttpError } from '../http/errors';
+import { createNotFoundError, HttpError } from '../http/errors';
 import type { App } from '../http/types';
 import { readRobot, writeRobot } from '../robots/access';
 import { isVisibleTo } from '../robots/queries';
@@ -67,7 +67,9 @@ export function registerEventRoutes(app: App, context: ServerContext): void {
   app.route({
     ...eventEndpoints.uploadBreach,
     handler: (request) =>
-      writeRobot(context, request, 'member', async (transaction, robot) => {
+      writeRobot(context, request, 'history', async (transaction, robot) => {
+        const interval = correctInterval(request.body, transaction.now);
+        if (robot.removedAt && interval.at >= robot.removedAt) throw createNotFoundError('robot');
         const { lat, lon, geofenceVersion } = request.body;
         if (geofenceVersion > robot.geofenceVersion) {
           throw new HttpError(
@@ -80,7 +82,7 @@ export function registerEventRoutes(app: App, context: ServerContext): void {
           id: request.params.eventId,
           robotId: robot.id,
           type: 'geofence',
-          ...correctInterval(request.body, transaction.now),
+          ...interval,
           lat,
           lon,
           geofenceVersion,

@@ -67,7 +67,9 @@ export async function reduceGeofence(
   if (parts.length === current.parts.length) return;
   for (const source of await listSources(transaction.db, robot.id)) {
     const hasOwnPart = parts.some(({ sourceId }) => sourceId === source.id);
-    if (!hasOwnPart && !reachesOutside(source.polygons, current.polygons))
+    if (hasOwnPart) continue;
+    // As after a first save, a zone becomes the geofence when there would be none.
+    if (parts.length === 0 || !reachesOutside(source.polygons, current.polygons))
       parts = coverSource(parts, source);
   }
   await addGeofenceVersion(transaction, caller, robot, {

@@ -1,6 +1,6 @@
 import { deviceEndpoints } from '@swathline/domain/endpoints/device';
 import { historyEndpoints } from '@swathline/domain/endpoints/history';
-import { createQueryScope, runTransaction, type ServerContext } from '../context';
+import { createQueryScope, type ServerContext } from '../context';
 import { listAlarms } from '../events/queries';
 import type { App } from '../http/types';
 import { readRobot } from '../robots/access';
@@ -67,7 +67,7 @@ export function registerDeviceHistoryRoutes(app: App, context: ServerContext): v
   app.route({
     ...deviceEndpoints.uploadWorkSession,
     handler: async ({ deviceId, body }) => {
-      await runTransaction(context, (transaction) => storeWorkSession(transaction, deviceId, body));
+      await storeWorkSession(context, deviceId, body);
       return {};
     },
   });

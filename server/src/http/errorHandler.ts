@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseUnavailable, unwrapQueryError } from '../db/errors';
+import { isDatabaseUnavailable, isLockConflict, unwrapQueryError } from '../db/errors';
 import { HttpError } from './errors';
 
 const BYTES_PER_MIB = 1024 * 1024;
@@ -21,7 +21,7 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
     { err: unwrapQueryError(error), route: request.routeOptions.url },
     'request failed',
   );
-  return isDatabaseUnavailable(error)
+  return isDatabaseUnavailable(error) || isLockConflict(error)
     ? new HttpError(503, 'unavailable', 'The service is unavailable. Try again shortly.')
     : new HttpError(500, 'internalError', 'Something went wrong on the server. Try again.');
 }

@@ -182,6 +182,14 @@ describe('the geofence', () => {
     expect((await robot.read('/geofence')).polygons).toEqual([createSquare(10)]);
   });
 
+  test('falls back to a remaining zone instead of becoming empty', async () => {
+    const robot = await createRobot(server);
+    const first = await robot.saveZone(createSquare(100));
+    await robot.saveZone(createSquare(10, 200), { extendGeofence: false });
+    await robot.http.delete(`${robot.path}/zones/${first.id}`);
+    expect((await robot.read('/geofence')).polygons).toEqual([createSquare(10, 200)]);
+  });
+
   test('does not reject a zone when it is too full to extend', async () => {
     const robot = await createRobot(server);
     await getBody(robot.putGeofence([createCircle(50_000)], 0));

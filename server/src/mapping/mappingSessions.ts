@@ -54,7 +54,7 @@ async function insertMappingSession(
   const { id, zoneName, siteCode, pointCount } = row;
   const site = await requireSite(db, caller.id, row.siteId, 'share');
   requireUnarchived(site, row.startedAt);
-  if (siteCode !== site.code && !site.formerCodes.includes(siteCode)) {
+  if (siteCode !== site.code && !site.formerCodes.some(({ code }) => code === siteCode)) {
     throw new HttpError(400, 'wrongSiteCode', `${siteCode} is not a code of the site ${site.code}`);
   }
 

@@ -77,3 +77,19 @@ test("ignores the parameters of an earlier owner's claim", async () => {
   await getBody(robot.postTelemetry([], { params: { ...VALUES, version: 9 }, claimVersion: 0 }));
   expect((await robot.read('/params')).version).toBe(0);
 });
+
+test('ignores the first parameters of a reclaimed device that names no claim', async () => {
+  const earlier = await createRobot(server);
+  await earlier.http.delete(earlier.path);
+  const robot = await createRobot(server, { device: earlier.device });
+  await getBody(robot.postTelemetry([{}], { params: { ...VALUES, version: 9 } }));
+  expect((await robot.read('/params')).version).toBe(0);
+});
+
+test('sends the parameters again to a robot that lost them', async () => {
+  const robot = await createRobot(server);
+  await putParams(robot, { appliedVersion: 1 });
+  expect(
+    (await robot.postTelemetry([], { params: { ...ROBOT_VALUES, version: 0 } })).data.pendingParams,
+  ).toEqual({ ...VALUES, version: 1 });
+});

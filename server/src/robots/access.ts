@@ -24,7 +24,7 @@ interface RobotRequest {
   params: { id: string };
 }
 
-export async function requireRobot(
+async function requireRobot(
   scope: QueryScope,
   { caller, params }: RobotRequest,
   level: AccessLevel,

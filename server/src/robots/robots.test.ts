@@ -144,6 +144,12 @@ describe('removal', () => {
     expect((await robot.read('/positions')).items).toEqual([]);
   });
 
+  test('still records an alarm that is uploaded afterwards', async () => {
+    const robot = await createRemovedRobot();
+    await robot.sendReports({ ageS: 3600, xy: [110, 50] }, { ageS: 3540, xy: [110, 50] });
+    expect(await robot.listEvents('geofence')).toHaveLength(1);
+  });
+
   test('increments the claim version', async () => {
     expect((await (await createRemovedRobot()).sendReports({})).claimVersion).toBe(2);
   });

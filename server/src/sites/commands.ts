@@ -1,8 +1,9 @@
 import type { SiteChange, SiteInput } from '@swathline/domain/schemas/sites';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { appendSiteEntry } from '../audit/append';
 import type { Transaction } from '../context';
 import { violatesConstraint } from '../db/errors';
+import { events } from '../db/schema/events';
 import { workSessions } from '../db/schema/history';
 import { mappingSessions } from '../db/schema/mapping';
 import { robots } from '../db/schema/robots';
@@ -60,7 +61,10 @@ export async function updateSite(
       code,
       name,
       timeZone,
-      formerCodes: code === stored.code ? stored.formerCodes : [...stored.formerCodes, stored.code],
+      formerCodes:
+        code === stored.code
+          ? stored.formerCodes
+          : [...stored.formerCodes, { code: stored.code, replacedAt: now.toISOString() }],
       archivedAt: archived ? (stored.archivedAt ?? now) : null,
     })
     .where(eq(sites.id, siteId))
@@ -89,11 +93,17 @@ export async function deleteSite(
   const site = await requireSite(db, caller.id, siteId, 'update');
   const mappingSessionCount = await db.$count(mappingSessions, eq(mappingSessions.siteId, siteId));
   const workSessionCount = await db.$count(workSessions, eq(workSessions.siteId, siteId));
-  if (mappingSessionCount + workSessionCount > 0) {
+  // A removed robot's history is reached through its site.
+  const removedRobotIds = db
+    .select({ id: robots.id })
+    .from(robots)
+    .where(and(eq(robots.siteId, siteId), isNotNull(robots.removedAt)));
+  const retainedEventCount = await db.$count(events, inArray(events.robotId, removedRobotIds));
+  if (mappingSessionCount + workSessionCount + retainedEventCount > 0) {
     throw new HttpError(
       409,
       'siteHasSessions',
-      `${site.code} has recorded sessions, so it can only be archived`,
+      `${site.code} has recorded history, so it can only be archived`,
     );
   }
   for (const robot of siteRobots) await moveRobot(transaction, caller, robot, null);

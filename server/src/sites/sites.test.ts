@@ -85,3 +85,23 @@ test.each([
       .status,
   ).toBe(expectedStatus);
 });
+
+test.each([
+  [
+    'the robot moved',
+    async (robot) =>
+      robot.http.patch(robot.path, { siteId: (await createSite(robot.owner, 'NEW01')).id }),
+  ],
+  ['the code changed', (robot) => robot.http.patch(`/sites/${robot.site.id}`, { code: 'NEW01' })],
+])('gives records from before %s the code of their time', async (_, changeCode) => {
+  const robot = await createRobot(server);
+  server.clock.advance(86_400_000);
+  await getBody(changeCode(robot));
+  await robot.uploadWorkSession();
+  await robot.sendReports({ ageS: 600, faults: ['lift'] });
+  expect(
+    [...(await robot.read('/sessions')).items, ...(await robot.listEvents())].map(
+      ({ siteCode }) => siteCode,
+    ),
+  ).toEqual(['NFD01', 'NFD01']);
+});

@@ -5,7 +5,7 @@ import type { LiveState, TrackedDevice, TrackedRobot } from './types';
 
 // Plain SQL, because building these statements and mapping their rows was a large part of ingest.
 // `acquireRobotLocks` explains the lock order, and why the read is a separate statement.
-const LOCK_ROBOTS = `select from robots where device_id = any($1) and removed_at is null order by id for no key update`;
+const LOCK_ROBOTS = `select from robots where device_id = any($1) order by id for no key update`;
 const SELECT_DEVICES = {
   name: 'select_tracked_devices',
   text: `
@@ -60,7 +60,7 @@ function toTrackedRobot(id: string, row: DeviceRow): TrackedRobot {
   };
 }
 
-/** Locks the linked robots of `deviceIds` and returns each device's state, in the same order. */
+/** Locks the robots of `deviceIds` and returns each device's state, in the same order. */
 export async function lockDevices(db: Queryable, deviceIds: string[]): Promise<TrackedDevice[]> {
   await db.$client.query(LOCK_ROBOTS, [deviceIds]);
   const { rows } = await db.$client.query<DeviceRow>(SELECT_DEVICES, [deviceIds]);

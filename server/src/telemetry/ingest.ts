@@ -10,7 +10,7 @@ import { insertNewReports } from './rules/duplicates';
 import { applyFaultRule } from './rules/faults';
 import { applyGeofenceRule } from './rules/geofence';
 import { createInstructions } from './rules/instructions';
-import { evaluateLateReport } from './rules/lateReports';
+import { evaluateLateReports } from './rules/lateReports';
 import { advanceLiveState, isLateReport } from './rules/liveState';
 import { applySyncRule } from './rules/sync';
 import { applyTheftRule } from './rules/theft';
@@ -24,16 +24,19 @@ async function evaluateReports(
   newReports: Set<IncomingReport>,
 ): Promise<LiveState[]> {
   const changedStates = new Map<string, LiveState>();
-  const lateReports: { robotId: string; report: IncomingReport }[] = [];
-  for (const { upload, device, reports } of items) {
-    const robot = device.linkedRobot;
-    if (!robot) continue;
-    for (const report of reports) {
-      if (!newReports.has(report) || report.robotId !== robot.id) continue;
+  const lateReportsByRobotId: Record<string, IncomingReport[]> = {};
+  for (const item of items) {
+    const robot = item.device.linkedRobot;
+    if (robot) await applySyncRule(transaction, robot, item);
+    for (const report of item.reports) {
+      if (!newReports.has(report) || !report.robotId) continue;
+      const isCurrentClaim = report.robotId === robot?.id;
+      const isLate = !isCurrentClaim || isLateReport(robot.liveState, report);
+      if (isLate) (lateReportsByRobotId[report.robotId] ??= []).push(report);
+      if (!isCurrentClaim) continue;
+
       await clearTrackedEvent(transaction, robot, 'offline', report.receivedAt);
-      if (isLateReport(robot.liveState, report)) {
-        lateReports.push({ robotId: robot.id, report });
-      } else {
+      if (!isLate) {
         await applyGeofenceRule(transaction, robot, report);
         await applyFaultRule(transaction, robot, report);
         await applyTheftRule(transaction, robot, report);
@@ -41,12 +44,12 @@ async function evaluateReports(
       robot.liveState = advanceLiveState(robot, report);
       changedStates.set(robot.id, robot.liveState);
     }
-    await applySyncRule(transaction, robot, device.claimVersion, upload.body);
   }
 
   // Last, because a late report's stored neighbours include the other reports of this batch.
-  for (const { robotId, report } of lateReports)
-    await evaluateLateReport(transaction, robotId, report);
+  for (const [robotId, reports] of Object.entries(lateReportsByRobotId)) {
+    await evaluateLateReports(transaction, robotId, reports);
+  }
   return [...changedStates.values()];
 }
 
@@ -81,5 +84,5 @@ export async function ingestUploads(
     'status',
     changedStates.map(({ robotId }) => robotId),
   );
-  return items.map((item) => (item ? createInstructions(item.device) : createDeviceTokenError()));
+  return items.map((item) => (item ? createInstructions(item) : createDeviceTokenError()));
 }

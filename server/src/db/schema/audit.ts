@@ -20,7 +20,7 @@ export const auditEntries = pgTable(
       .references(() => auditChains.ownerId),
     sequence: integer().notNull(),
     at: defineTimestamp().notNull(),
-    /** The sites whose log shows the entry: two when a robot moves. */
+    /** The sites whose log shows the entry: the old and the new one when a robot moves. */
     siteIds: uuid().array().notNull(),
     robotId: uuid(),
     robotName: text(),

@@ -23,6 +23,8 @@ export const events = pgTable(
     type: text().$type<EventType>().notNull(),
     severity: text().$type<Severity>().notNull(),
     at: defineTimestamp().notNull(),
+    /** The `at` that the alert named. Later evidence can move `at` earlier, but not this. */
+    triggeredAt: defineTimestamp().notNull(),
     clearedAt: defineTimestamp(),
     lat: doublePrecision(),
     lon: doublePrecision(),

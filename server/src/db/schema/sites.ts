@@ -1,5 +1,5 @@
 import { isNull } from 'drizzle-orm';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { defineTimestamp } from './columns';
 
@@ -13,8 +13,8 @@ export const sites = pgTable(
       .notNull()
       .references(() => users.id),
     code: text().notNull(),
-    /** A recording made under an earlier code can still be uploaded with that code. */
-    formerCodes: text().array().notNull().default([]),
+    /** Oldest first. A record made under an earlier code keeps it, however late it is uploaded. */
+    formerCodes: jsonb().$type<{ code: string; replacedAt: string }[]>().notNull().default([]),
     name: text().notNull(),
     timeZone: text().notNull(),
     createdAt: defineTimestamp().notNull(),

@@ -17,16 +17,18 @@ export async function classifyFixes(
   items: IngestItem[],
 ): Promise<void> {
   const lookups: { robotId: string; version: number; report: IncomingReport }[] = [];
+  const versionStartsByRobotId: Record<string, VersionStart[]> = {};
   for (const { device, reports } of items) {
-    const robot = device.linkedRobot;
-    if (!robot || robot.geofenceVersion === 0) continue;
-    let versionStarts: VersionStart[] | undefined;
     for (const report of reports) {
-      if (report.robotId !== robot.id) continue;
+      const robot = device.claims.find(({ id }) => id === report.robotId);
+      if (!robot?.geofenceVersion) continue;
       let version = robot.geofenceVersion;
       const ageMs = report.receivedAt.getTime() - report.at.getTime();
       if (version > 1 && (ageMs > CLOCK_TOLERANCE_MS || isLateReport(robot.liveState, report))) {
-        versionStarts ??= await listVersionStarts(db, robot.id);
+        const versionStarts = (versionStartsByRobotId[robot.id] ??= await listVersionStarts(
+          db,
+          robot.id,
+        ));
         version = Math.max(1, findVersionAt(versionStarts, report.at));
       }
       lookups.push({ robotId: robot.id, version, report });

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@swathline/domain/time';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createFencedRobot } from '../../../../test/support/fixtures';
 import { createSquare } from '../../../../test/support/geometry';
@@ -110,4 +111,79 @@ test('judges a backlog by the geofence that was in force', async () => {
   await getBody(robot.putGeofence([createSquare(10)], 1));
   await robot.sendReports(createInside(600), createInside(540));
   expect(await robot.listEvents()).toEqual([]);
+});
+
+test('raises each fault of a backlog that arrives in several requests', async () => {
+  const robot = await createFencedRobot(server);
+  await robot.sendReports(
+    createInside(0),
+    { ageS: 3600, faults: ['lift'] },
+    createInside(3540),
+    { ageS: 1800, faults: ['lift'] },
+    createInside(1740),
+  );
+  expect((await robot.listEvents()).map(({ clearedAt }) => clearedAt)).toEqual([
+    robot.getTime(-1740),
+    robot.getTime(-3540),
+  ]);
+});
+
+test('a late inside fix ends a breach, so that the next exit alarms again', async () => {
+  const robot = await createFencedRobot(server);
+  await robot.sendReports(
+    createOutside(400),
+    createOutside(390),
+    createInside(200),
+    createInside(260),
+    createOutside(20),
+    createOutside(10),
+  );
+  expect(await robot.listEvents()).toHaveLength(2);
+});
+
+test('keeps an event with the alarm that it announced when a backlog reveals an earlier one', async () => {
+  const robot = await createFencedRobot(server);
+  await robot.sendReports({ faults: ['lift'] });
+  const [{ id }] = await robot.listEvents();
+  await robot.sendReports({ ageS: 600, faults: ['lift'] }, createInside(540));
+  expect(await robot.listEvents()).toMatchObject([
+    { id, at: robot.getTime(0), clearedAt: null },
+    { at: robot.getTime(-600), clearedAt: robot.getTime(-540) },
+  ]);
+});
+
+test('misses no alarm in any arrival order', async () => {
+  const anyReports = fc
+    .array(
+      fc.record({
+        xy: fc.constantFrom([50, 50], OUTSIDE.xy),
+        faults: fc.constantFrom([], ['tilt']),
+      }),
+      { minLength: 12, maxLength: 12 },
+    )
+    .map((reports) => reports.map((report, index) => ({ ...report, ageS: 60 * (12 - index) })));
+  const anyOrders = anyReports.chain((reports) =>
+    fc.tuple(fc.constant(reports), fc.shuffledSubarray(reports, { minLength: 12 })),
+  );
+  await fc.assert(
+    fc.asyncProperty(anyOrders, async ([orderedReports, shuffledReports]) => {
+      const [ordered, shuffled] = await Promise.all([
+        createFencedRobot(server),
+        createFencedRobot(server),
+      ]);
+      await Promise.all([
+        ordered.sendReports(...orderedReports),
+        shuffled.sendReports(...shuffledReports),
+      ]);
+      const [expectedEvents, events] = [await ordered.listEvents(), await shuffled.listEvents()];
+      const coveringEvents = events.filter(({ type, at, clearedAt }) =>
+        expectedEvents.some(
+          (expected) =>
+            expected.type === type && at <= expected.at && (!clearedAt || clearedAt > expected.at),
+        ),
+      );
+      expect(coveringEvents).toHaveLength(expectedEvents.length);
+    }),
+    { seed: 20270108, numRuns: 20, endOnFailure: true },
+  );
 });

@@ -1,63 +1,96 @@
-import { evaluateGeofence } from '@swathline/domain/monitoring/geofence';
-import { and, arrayContains, not } from 'drizzle-orm';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Transaction } from '../../context';
-import type { Queryable } from '../../db/database';
-import { telemetryReports } from '../../db/schema/telemetry';
-import { isCoveredByServerEvent, recordInterval } from '../../events/intervals';
-import { findNeighbour, hasFix } from '../neighbours';
+import { events } from '../../db/schema/events';
+import { type EventInterval, type EventRow, updateEvent } from '../../events/commands';
+import { recordInterval } from '../../events/intervals';
+import { type Condition, CONDITIONS } from '../conditions';
+import { findNewestFixTime } from '../neighbours';
 import { createReportInterval } from '../trackedEvents';
 import type { IncomingReport } from '../types';
 
-const isInsideFix = and(hasFix, not(telemetryReports.isOutside));
-
-/** Returns the second of two consecutive outside fixes that include `report`. */
-async function findBreachStart(
-  db: Queryable,
-  report: IncomingReport,
-): Promise<IncomingReport | null> {
-  const previous = await findNeighbour(db, report, 'previous', hasFix);
-  if (previous && evaluateGeofence(previous.isOutside, report.isOutside) === 'breach')
-    return report;
-  const next = await findNeighbour(db, report, 'next', hasFix);
-  return next && evaluateGeofence(report.isOutside, next.isOutside) === 'breach' ? next : null;
+async function measureInterval(
+  { db }: Transaction,
+  robotId: string,
+  condition: Condition,
+  start: IncomingReport,
+): Promise<EventInterval> {
+  const end = await condition.findNextConfirmation(db, start, false);
+  return {
+    ...createReportInterval(robotId, condition.type, start),
+    clearedAt: end?.at ?? null,
+    observedUntil: await findNewestFixTime(db, robotId),
+  };
 }
 
-async function findBreachEnd(db: Queryable, outsideFix: IncomingReport): Promise<Date | null> {
-  const first = await findNeighbour(db, outsideFix, 'next', isInsideFix);
-  const second = first && (await findNeighbour(db, first, 'next', hasFix));
-  if (!first || !second) return null;
-  return evaluateGeofence(first.isOutside, second.isOutside) === 'inside'
-    ? second.at
-    : findBreachEnd(db, second);
+/**
+ * Divides `event` at `end`, where its condition turns out to have stopped. The event keeps the part
+ * that it alerted for, with its acknowledgement, and the other part becomes a new event.
+ */
+async function splitEvent(
+  transaction: Transaction,
+  event: EventRow,
+  condition: Condition,
+  end: IncomingReport,
+): Promise<void> {
+  const { robotId, type, at, lat, lon, geofenceVersion } = event;
+  const restart = await condition.findNextConfirmation(transaction.db, end, true);
+  if (restart && restart.at <= event.triggeredAt) {
+    await updateEvent(transaction, event, { at: restart.at, lat: restart.lat, lon: restart.lon });
+    await recordInterval(transaction, {
+      robotId,
+      type,
+      at,
+      clearedAt: end.at,
+      lat,
+      lon,
+      geofenceVersion: geofenceVersion ?? 0,
+      observer: 'server',
+    });
+  } else {
+    await updateEvent(transaction, event, { clearedAt: end.at });
+    if (restart)
+      await recordInterval(
+        transaction,
+        await measureInterval(transaction, robotId, condition, restart),
+      );
+  }
 }
 
-/** Evaluates the fix and the faults of a stored late report with its stored neighbours. */
-export async function evaluateLateReport(
+/** Corrects the events wherever a late report, with its stored neighbours, contradicts them. */
+export async function evaluateLateReports(
   transaction: Transaction,
   robotId: string,
-  report: IncomingReport,
+  reports: IncomingReport[],
 ): Promise<void> {
   const { db } = transaction;
-  if (report.isOutside && !(await isCoveredByServerEvent(db, robotId, 'geofence', report.at))) {
-    const start = await findBreachStart(db, report);
-    if (start) {
-      await recordInterval(transaction, {
-        ...createReportInterval(robotId, 'geofence', start),
-        clearedAt: await findBreachEnd(db, start),
-      });
+  const sortedReports = reports.toSorted(
+    (first, second) => first.at.getTime() - second.at.getTime(),
+  );
+  const isRelevant = and(
+    eq(events.robotId, robotId),
+    eq(events.seenByServer, true),
+    or(isNull(events.clearedAt), gt(events.clearedAt, sortedReports[0].at)),
+  );
+  let storedEvents = await db.select().from(events).where(isRelevant);
+
+  for (const report of sortedReports) {
+    for (const condition of CONDITIONS) {
+      const isPresent = condition.isPresentIn(report);
+      const event = storedEvents.find(
+        ({ type, at, clearedAt }) =>
+          type === condition.type && at <= report.at && (!clearedAt || clearedAt > report.at),
+      );
+      if (isPresent === undefined || isPresent === (event !== undefined)) continue;
+
+      const confirmation = await condition.findConfirmation(db, report, isPresent);
+      if (!confirmation) continue;
+      if (event) await splitEvent(transaction, event, condition, confirmation);
+      else
+        await recordInterval(
+          transaction,
+          await measureInterval(transaction, robotId, condition, confirmation),
+        );
+      storedEvents = await db.select().from(events).where(isRelevant);
     }
-  }
-  for (const fault of report.faults) {
-    if (await isCoveredByServerEvent(db, robotId, fault, report.at)) continue;
-    const end = await findNeighbour(
-      db,
-      report,
-      'next',
-      not(arrayContains(telemetryReports.faults, [fault])),
-    );
-    await recordInterval(transaction, {
-      ...createReportInterval(robotId, fault, report),
-      clearedAt: end?.at ?? null,
-    });
   }
 }

@@ -16,9 +16,9 @@ test.each([
   [599, 0],
   [600, 1],
   [1800, 1],
-])('%i s without telemetry give %i offline events', async (silenceS, expectedCount) => {
+])('%i s without telemetry give %i offline events', async (durationS, expectedCount) => {
   const robot = await createReportingRobot();
-  await server.runFor(silenceS * 1000);
+  await server.runFor(durationS * 1000);
   expect(await robot.listEvents('offline')).toHaveLength(expectedCount);
 });
 
