@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'com.swathline.app';
 const BRAND_COLOR = '#155dfc';
@@ -58,6 +58,8 @@ const config: ExpoConfig = {
       'react-native-ble-plx',
       {
         neverForLocation: true,
+        // Keeps the phone's geofence check running while an iPhone is locked.
+        modes: ['central'],
         bluetoothAlwaysPermission:
           'Swathline uses Bluetooth to find robots nearby, read their status and record their boundaries.',
       },
@@ -71,7 +73,21 @@ const config: ExpoConfig = {
   },
 };
 
-export default withGradleProperties(config, (gradleConfig) => {
+// The Bluetooth plugin repeats expo-location's permissions with an SDK limit, which Google Play
+// rejects. It leaves an existing entry alone, so these removal entries take its place.
+const configWithManifest = withAndroidManifest(config, (manifestConfig) => {
+  manifestConfig.modResults.manifest['uses-permission-sdk-23'] = ['COARSE', 'FINE'].map(
+    (accuracy) => ({
+      $: {
+        'android:name': `android.permission.ACCESS_${accuracy}_LOCATION`,
+        'tools:node': 'remove',
+      },
+    }),
+  );
+  return manifestConfig;
+});
+
+export default withGradleProperties(configWithManifest, (gradleConfig) => {
   AndroidConfig.BuildProperties.updateAndroidBuildProperty(
     gradleConfig.modResults,
     'AsyncStorage_db_size_in_MB',

@@ -23,7 +23,7 @@ export interface Notifications {
   onOpen: (listener: (target: AlertTarget) => void) => Unsubscribe;
 }
 
-export interface Download {
+interface Download {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -52,7 +52,7 @@ export interface DayPickerProps {
   onCancel: () => void;
 }
 
-export interface StreamListeners {
+interface StreamListeners {
   onMessage: (text: string) => void;
   /** Also called when the connection could not be opened. */
   onClose: () => void;

@@ -115,6 +115,20 @@ describe('alerts', () => {
     await expectText('Turn on notifications', 'Left the geofence');
   });
 
+  test('an offline breach stays visible after the robot leaves Bluetooth range', async () => {
+    const { phone, mower } = await openNearRobot(
+      server,
+      await createFencedRobot(server),
+      'overview',
+    );
+    await pressTexts('Connect via Bluetooth');
+    await expectLabel('Geofence: Inside');
+    phone.setOnline(false);
+    mower.drivePath('110,50 111,50');
+    mower.peripheral.setInRange(false);
+    await expectText('Offline', 'Apron North left its geofence');
+  });
+
   test('a notification that launches the app opens its event', async () => {
     const { robot, eventId } = await createBreach();
     launchApp(

@@ -1,7 +1,7 @@
 import type { Bounds } from '@swathline/domain/geometry/bounds';
 import type { GeoPoint } from '@swathline/domain/schemas/primitives';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
   Marker,
@@ -52,15 +52,18 @@ function PolylineShape({ points, color, width, zIndex }: MapPolyline): ReactNode
   );
 }
 
+/** Android clips a marker's child view, and iOS loads `image` through the removed legacy bridge. */
 function MarkerShape({ position, image, zIndex }: MapMarker): ReactNode {
+  const [loadedImage, setLoadedImage] = useState<MapMarker['image']>();
+  const markerProps = { coordinate: toLatLng(position), anchor: CENTER_ANCHOR, zIndex };
+  if (Platform.OS === 'android')
+    return <Marker {...markerProps} image={image} tracksViewChanges={false} />;
   return (
-    <Marker
-      coordinate={toLatLng(position)}
-      icon={image}
-      anchor={CENTER_ANCHOR}
-      zIndex={zIndex}
-      tracksViewChanges={false}
-    />
+    <Marker {...markerProps} tracksViewChanges={loadedImage !== image}>
+      <View collapsable={false}>
+        <Image source={image} onLoad={() => setLoadedImage(image)} />
+      </View>
+    </Marker>
   );
 }
 

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import { createNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
+  AndroidImportance: { NONE: 2, MAX: 7 },
+  getNotificationChannelAsync: async () => ({ importance: 7 }),
   PermissionStatus: { GRANTED: 'granted' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -35,6 +36,15 @@ test('shows a critical alert at once, as time-sensitive', async () => {
     content: { interruptionLevel: 'timeSensitive' },
     trigger: Platform.OS === 'android' ? { channelId: 'critical' } : null,
   });
+});
+
+test('shows an alert again when the system dropped it', async () => {
+  await createNotifications().showAlert({ id: 'alert' });
+  ExpoNotifications.scheduleNotificationAsync.mockClear();
+  ExpoNotifications.setNotificationHandler.mock.lastCall[0].handleError('alert');
+  expect(ExpoNotifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ identifier: 'alert' }],
+  ]);
 });
 
 test('reports the notification that launched the app', () => {

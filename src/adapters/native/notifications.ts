@@ -23,8 +23,22 @@ async function createChannels(): Promise<void> {
   });
 }
 
+async function isCriticalChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync('critical');
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
 export function createNotifications(): Notifications {
+  // The system drops a foreground notification when JavaScript is busy for 3 s.
+  const unshownRequests = new Map<string, ExpoNotifications.NotificationRequestInput>();
   ExpoNotifications.setNotificationHandler({
+    handleSuccess: (id) => unshownRequests.delete(id),
+    handleError(id) {
+      const request = unshownRequests.get(id);
+      unshownRequests.delete(id);
+      if (request) void ExpoNotifications.scheduleNotificationAsync(request);
+    },
     handleNotification: () =>
       Promise.resolve({
         shouldShowBanner: true,
@@ -40,11 +54,13 @@ export function createNotifications(): Notifications {
       const { status } = await (shouldPrompt
         ? ExpoNotifications.requestPermissionsAsync()
         : ExpoNotifications.getPermissionsAsync());
-      return status === ExpoNotifications.PermissionStatus.GRANTED;
+      return (
+        status === ExpoNotifications.PermissionStatus.GRANTED && !(await isCriticalChannelBlocked())
+      );
     },
 
     async showAlert({ id, title, body, severity, eventId, robotId }) {
-      await ExpoNotifications.scheduleNotificationAsync({
+      const request: ExpoNotifications.NotificationRequestInput = {
         identifier: id,
         content: {
           title,
@@ -54,7 +70,9 @@ export function createNotifications(): Notifications {
           interruptionLevel: severity === 'critical' ? 'timeSensitive' : 'active',
         },
         trigger: Platform.OS === 'android' ? { channelId: severity } : null,
-      });
+      };
+      unshownRequests.set(id, request);
+      await ExpoNotifications.scheduleNotificationAsync(request);
     },
 
     onOpen(listener) {

@@ -6,5 +6,5 @@ import stale from '../../../assets/markers/stale.png';
 import trail from '../../../assets/markers/trail.png';
 import vertex from '../../../assets/markers/vertex.png';
 
-/** Images, because Android clips markers that are drawn as views. */
+/** `npm run assets` draws these. */
 export const MARKER_IMAGES = { alarm, crossing, phone, robot, stale, trail, vertex };

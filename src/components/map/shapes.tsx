@@ -12,7 +12,7 @@ import type { MapColors } from '@/theme/mapColors';
 import { MARKER_IMAGES } from './markerImages';
 import { ZoneLabel } from './ZoneLabel';
 
-export const MAX_SHAPE_POINTS = 2000;
+const MAX_SHAPE_POINTS = 2000;
 
 const Z_INDEX = {
   fill: 1,

@@ -12,7 +12,7 @@ import { MapWithSheet } from '../map/MapWithSheet';
 import { createDraftLine, createMarker } from '../map/shapes';
 import { useMapColors, useRobotMarker, useWorkAreaShapes } from '../map/useMapShapes';
 import { useRouteRobot } from '../robot/RobotRoute';
-import { BluetoothBreachBanner } from '../status/banners';
+import { BluetoothBreachBanner } from '../status/BluetoothBreachBanner';
 import { ActionButton } from '../ui/ActionButton';
 import { ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -30,7 +30,11 @@ export function ReviewActions({ recording }: { recording: Recording }): ReactNod
         label="Discard"
         variant="danger"
         title="Discard this recording?"
-        message="Its points are erased from this phone."
+        message={
+          recording.isOnRobot
+            ? 'The robot already has this zone. Connect via Bluetooth first, so that it is removed there too.'
+            : 'Its points are erased from this phone.'
+        }
         confirmLabel="Discard recording"
         onConfirm={discardRecording}
       />

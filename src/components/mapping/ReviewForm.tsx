@@ -23,7 +23,7 @@ import { ScissorsIcon } from '../ui/icons';
 import { TextField } from '../ui/TextField';
 import { ToggleRow } from '../ui/Toggle';
 import { ValueRow } from '../ui/Values';
-import { BoundaryVerdict } from './BoundaryVerdict';
+import { BoundaryStatus } from './BoundaryStatus';
 import { ReviewActions } from './ReviewActions';
 import { createReviewShapes } from './reviewShapes';
 
@@ -91,7 +91,7 @@ export function ReviewForm({
           <SitePicker sites={sites} siteId={chosenSiteId} onChange={setChosenSiteId} />
         </>
       )}
-      <BoundaryVerdict review={review} gaps={gaps} />
+      <BoundaryStatus review={review} gaps={gaps} />
       {trim && !isTrimmed && (
         <Button
           label={TRIM_LABELS[trim.kind]}

@@ -1,4 +1,5 @@
 import type { Robot } from '@swathline/domain/schemas/robots';
+import { useNavigation } from 'expo-router';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useIsConnected, useIsInRange } from '@/hooks/useBluetooth';
 import { useServices } from '@/hooks/useServices';
@@ -10,12 +11,17 @@ export function useRecordingStart(
   getRecording: () => Promise<Recording> | Recording | undefined,
 ): { start: Action; isReachable: boolean } {
   const { bluetooth, recorder } = useServices();
+  const navigation = useNavigation();
   const isInRange = useIsInRange(robot.serial);
   const isConnected = useIsConnected(robot.id);
   const start = useAction(async () => {
+    // Connecting takes seconds, and nothing may be recorded if the user has left by then.
+    const departure = new AbortController();
+    navigation.addListener('beforeRemove', () => departure.abort());
     await bluetooth.connect(robot);
+    if (departure.signal.aborted) return;
     const recording = await getRecording();
-    if (recording) await recorder.resumeRecording(recording);
+    if (recording) await recorder.resumeRecording(recording, departure.signal);
   });
   return { start, isReachable: isInRange || isConnected };
 }

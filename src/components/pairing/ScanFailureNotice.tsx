@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { BluetoothOffIcon, SettingsIcon } from '../ui/icons';
 import { Row } from '../ui/Layout';
 
-const REMEDIES: Partial<
+const RECOVERY_ACTIONS: Partial<
   Record<BleFailure, { title: string; settingsPage: Parameters<Adapters['openSystemSettings']>[0] }>
 > = {
   permissionDenied: { title: 'Bluetooth access is denied', settingsPage: 'app' },
@@ -22,22 +22,22 @@ export function ScanFailureNotice(): ReactNode {
   const { scanner, adapters } = useServices();
   const failure = useStore(scanner.store, (state) => state.failure);
   if (!failure) return null;
-  const remedy = REMEDIES[failure];
+  const recoveryAction = RECOVERY_ACTIONS[failure];
   return (
     <>
       <Banner
         tone="warning"
         icon={BluetoothOffIcon}
-        title={remedy?.title ?? 'The search stopped'}
+        title={recoveryAction?.title ?? 'The search stopped'}
         message={BLE_FAILURE_MESSAGES[failure]}
       />
       <Row>
-        {remedy && (
+        {recoveryAction && (
           <Button
             fill
             label="Open settings"
             icon={SettingsIcon}
-            onPress={() => void adapters.openSystemSettings(remedy.settingsPage)}
+            onPress={() => void adapters.openSystemSettings(recoveryAction.settingsPage)}
           />
         )}
         <Button fill label="Search again" onPress={() => scanner.startScan()} />

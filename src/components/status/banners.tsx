@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { canEditRobot, needsSubscription } from '@/lib/robotConnection';
 import { Banner } from '../ui/Banner';
-import { BellOffIcon, CloudOffIcon, CreditCardIcon, FenceIcon } from '../ui/icons';
+import { BellOffIcon, CloudOffIcon, CreditCardIcon } from '../ui/icons';
+import { BluetoothBreachBanner } from './BluetoothBreachBanner';
 
 export function UnreachableBanner(): ReactNode {
   const isServerReachable = useStore(
@@ -34,35 +35,6 @@ export function NotificationBanner(): ReactNode {
       title="Turn on notifications"
       message="Until you do, alarms appear only in Events and by e-mail."
       onPress={() => void adapters.openSystemSettings('app')}
-    />
-  );
-}
-
-interface BluetoothBreachBannerProps {
-  robotId?: string;
-  /** For a screen that does not show the server's alarms. */
-  staysAfterUpload?: boolean;
-}
-
-/** A breach that this phone sees over Bluetooth, until the server knows of it. */
-export function BluetoothBreachBanner({
-  robotId,
-  staysAfterUpload,
-}: BluetoothBreachBannerProps): ReactNode {
-  const { breachMonitor, writeQueue } = useServices();
-  const { openBreach } = useStore(breachMonitor.store);
-  const isUnsent = useStore(writeQueue.store, (writes) =>
-    writes.some(({ id }) => id === openBreach?.id),
-  );
-  if (!openBreach || (robotId && robotId !== openBreach.robotId)) return null;
-  if (!isUnsent && !staysAfterUpload) return null;
-  return (
-    <Banner
-      tone="danger"
-      icon={FenceIcon}
-      title="Geofence alarm"
-      message="The robot connected by Bluetooth is outside its geofence."
-      onPress={robotId ? undefined : () => router.push(`/robots/${openBreach.robotId}/security`)}
     />
   );
 }

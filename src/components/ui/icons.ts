@@ -1,6 +1,5 @@
 // Imported one by one, because the package's root adds every icon to the bundle.
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
-export { default as ActivityIcon } from 'lucide-react-native/icons/activity';
 export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
 export { default as ArchiveRestoreIcon } from 'lucide-react-native/icons/archive-restore';
 export { default as BatteryChargingIcon } from 'lucide-react-native/icons/battery-charging';
@@ -14,7 +13,6 @@ export { default as BluetoothOffIcon } from 'lucide-react-native/icons/bluetooth
 export { default as BluetoothSearchingIcon } from 'lucide-react-native/icons/bluetooth-searching';
 export { default as BotIcon } from 'lucide-react-native/icons/bot';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
-export { default as ChartColumnIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';

@@ -78,7 +78,10 @@ export function updateCachedRobot(queryClient: QueryClient, robot: Robot): void 
 /** Reloads the robot's own records, and the event and site lists that may hold them. */
 export function invalidateRobotRecords(queryClient: QueryClient, robotId: string): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey: [url], queryHash }) =>
-      queryHash.includes(robotId) || /^\/(events|sites)/.test(String(url)),
+    predicate: ({ queryKey: [url], queryHash, state }) =>
+      // A fleet request that is under way may predate the change.
+      (queryHash === hashKey(FLEET_QUERY_KEY) && state.fetchStatus === 'fetching') ||
+      queryHash.includes(robotId) ||
+      /^\/(events|sites)/.test(String(url)),
   });
 }

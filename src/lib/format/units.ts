@@ -58,16 +58,11 @@ export function formatDistance(distanceM: number, unitSystem: UnitSystem): strin
   return `${value} ${unit}`;
 }
 
-export function convertArea(areaM2: number, unitSystem: UnitSystem): Quantity {
+export function formatArea(areaM2: number, unitSystem: UnitSystem): string {
   const { small, large } = AREA_UNITS[unitSystem];
   return areaM2 >= large.size / 10
-    ? { value: formatNumber(areaM2 / large.size, 2), unit: large.symbol }
-    : { value: formatNumber(areaM2 / small.size), unit: small.symbol };
-}
-
-export function formatArea(areaM2: number, unitSystem: UnitSystem): string {
-  const { value, unit } = convertArea(areaM2, unitSystem);
-  return `${value} ${unit}`;
+    ? `${formatNumber(areaM2 / large.size, 2)} ${large.symbol}`
+    : `${formatNumber(areaM2 / small.size)} ${small.symbol}`;
 }
 
 export function formatMillimetres(lengthMm: number, unitSystem: UnitSystem): string {

@@ -5,7 +5,7 @@ import {
 } from '@swathline/domain/schemas/stream';
 import type { OpenStream, Unsubscribe } from '@/adapters/platform';
 
-const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+const HEARTBEAT_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 10_000;
@@ -62,7 +62,7 @@ export class LiveStream {
   private handleMessage(message: ServerMessage): void {
     this.isReady = true;
     this.failureCount = 0;
-    this.setTimer(() => this.scheduleReconnect(), SILENCE_TIMEOUT_MS);
+    this.setTimer(() => this.scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
     this.emitEvent(message);
   }
 

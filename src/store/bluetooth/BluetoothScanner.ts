@@ -17,7 +17,7 @@ interface ScannerState {
 export class BluetoothScanner {
   readonly store = createStore<ScannerState>(() => ({ nearbyRobots: [], failure: null }));
 
-  private readonly sightings = new Map<string, ScanResult & { seenAtMs: number }>();
+  private readonly scanResults = new Map<string, ScanResult & { seenAtMs: number }>();
   private activeScan: Promise<() => void> | null = null;
   private subscriberCount = 0;
   private refreshTimer: ReturnType<typeof setInterval> | undefined;
@@ -42,16 +42,16 @@ export class BluetoothScanner {
   }
 
   isInRange(serial: string): boolean {
-    return this.sightings.has(serial);
+    return this.scanResults.has(serial);
   }
 
   /** Also asks again for a permission that the user has denied. */
   startScan(): void {
     if (this.activeScan) return;
     this.store.setState({ failure: null });
-    this.refreshTimer = setInterval(() => this.publishSightings(), REFRESH_INTERVAL_MS);
+    this.refreshTimer = setInterval(() => this.publishScanResults(), REFRESH_INTERVAL_MS);
     this.activeScan = this.robotLink.scan(
-      (result) => this.recordSighting(result),
+      (result) => this.recordScanResult(result),
       (error) => this.handleFailure(error),
     );
     this.activeScan.catch((error: unknown) => this.handleFailure(error));
@@ -62,8 +62,8 @@ export class BluetoothScanner {
     clearTimeout(this.idleTimer);
     this.activeScan?.then((stopScan) => stopScan()).catch(() => {});
     this.activeScan = null;
-    this.sightings.clear();
-    this.publishSightings();
+    this.scanResults.clear();
+    this.publishScanResults();
   }
 
   private startWithoutPrompt(): void {
@@ -75,20 +75,20 @@ export class BluetoothScanner {
     this.store.setState({ failure: error instanceof BleError ? error.failure : 'unsupported' });
   }
 
-  private recordSighting(result: ScanResult): void {
-    const isNew = !this.sightings.has(result.serial);
-    this.sightings.set(result.serial, {
+  private recordScanResult(result: ScanResult): void {
+    const isNew = !this.scanResults.has(result.serial);
+    this.scanResults.set(result.serial, {
       ...result,
       seenAtMs: this.adapters.clock.getNow().getTime(),
     });
-    if (isNew) this.publishSightings();
+    if (isNew) this.publishScanResults();
   }
 
-  private publishSightings(): void {
+  private publishScanResults(): void {
     const nowMs = this.adapters.clock.getNow().getTime();
-    for (const [serial, { seenAtMs }] of this.sightings) {
-      if (nowMs - seenAtMs > OUT_OF_RANGE_AFTER_MS) this.sightings.delete(serial);
+    for (const [serial, { seenAtMs }] of this.scanResults) {
+      if (nowMs - seenAtMs > OUT_OF_RANGE_AFTER_MS) this.scanResults.delete(serial);
     }
-    this.store.setState({ nearbyRobots: [...this.sightings.values()] });
+    this.store.setState({ nearbyRobots: [...this.scanResults.values()] });
   }
 }

@@ -76,12 +76,13 @@ export class Recorder {
   }
 
   /** The robot must be connected. Does nothing once the resume window has passed. */
-  async resumeRecording(recording: Recording): Promise<void> {
+  async resumeRecording(recording: Recording, signal?: AbortSignal): Promise<void> {
     await this.recordings.expireRecordings();
     if (this.recordings.findRecording(recording.id)?.status !== 'recording') return;
     await this.openRecording(recording);
     await this.bluetooth.setMappingSession(recording.robotId, recording.id);
     this.store.setState({ isPaused: false, failure: null });
+    if (signal?.aborted) this.pauseRecording();
   }
 
   pauseRecording(): void {

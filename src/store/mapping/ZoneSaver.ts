@@ -109,10 +109,11 @@ export class ZoneSaver {
     void this.context.queryClient.invalidateQueries();
   }
 
-  async discardRecording({ id, robotId, refusalMessage }: Recording): Promise<void> {
-    // A zone that the cloud refused may be on the robot already.
-    if (refusalMessage)
-      this.bluetooth.forwardMapChanges(robotId, encodeMapChanges({ deletedIds: [id] }));
+  async discardRecording({ id, robotId, isOnRobot }: Recording): Promise<void> {
+    // The server never had this zone, so only Bluetooth can take it off the robot.
+    if (isOnRobot && getCachedRobot(this.context.queryClient, robotId)) {
+      await this.bluetooth.writeMap(robotId, encodeMapChanges({ deletedIds: [id] }));
+    }
     await this.recordings.removeRecording(id);
   }
 

@@ -80,7 +80,7 @@ export class BreachMonitor {
       this.openBreach(robotId, position, geofence.version);
 
     const endedBreach = this.getObservedInterval();
-    if (endedBreach) void this.checkpoint.updateState(() => endedBreach);
+    if (endedBreach) this.checkpoint.updateState(() => endedBreach).catch(() => {});
   }
 
   private getGeofence(robotId: string): PreparedGeofence | undefined {
@@ -107,15 +107,17 @@ export class BreachMonitor {
     this.store.setState({ openBreach });
 
     const robot = getCachedRobot(queryClient, robotId);
-    void this.alertReceiver.showAlert({
-      id,
-      eventId: null,
-      robotId,
-      severity: 'critical',
-      title: `${robot?.name ?? 'Robot'}: ${EVENT_TYPES.geofence.title}`,
-      body: joinDetails(robot?.siteCode, robot?.serial, 'seen over Bluetooth'),
-    });
-    void this.writeQueue.enqueueWrite(openBreach);
+    this.alertReceiver
+      .showAlert({
+        id,
+        eventId: null,
+        robotId,
+        severity: 'critical',
+        title: `${robot?.name ?? 'Robot'}: ${EVENT_TYPES.geofence.title}`,
+        body: joinDetails(robot?.siteCode, robot?.serial, 'seen over Bluetooth'),
+      })
+      .catch(() => {}); // The banner shows the alarm regardless.
+    void this.submitBreach(openBreach);
   }
 
   private closeBreach(): void {
@@ -135,7 +137,19 @@ export class BreachMonitor {
 
   private async enqueueEndedBreach(breach: BreachWrite | null): Promise<void> {
     if (!breach) return;
-    await this.writeQueue.enqueueWrite(breach);
-    await this.checkpoint.updateState((stored) => (stored?.id === breach.id ? null : stored));
+    if (await this.submitBreach(breach)) {
+      await this.checkpoint.updateState((stored) => (stored?.id === breach.id ? null : stored));
+    }
+  }
+
+  /** Returns whether the breach is queued. With the phone's storage full, it is sent directly. */
+  private async submitBreach(breach: BreachWrite): Promise<boolean> {
+    try {
+      await this.writeQueue.enqueueWrite(breach);
+      return true;
+    } catch {
+      this.uploadBreach(breach).catch(() => {});
+      return false;
+    }
   }
 }

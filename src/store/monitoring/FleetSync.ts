@@ -37,7 +37,11 @@ export class FleetSync {
     this.isRunning = true;
 
     function refreshLists(): void {
-      void queryClient.prefetchQuery(createQuery(api, robotEndpoints.listRobots, {}));
+      // Stream updates keep the fleet fresh, but only a fetch stores it on the phone.
+      void queryClient.prefetchQuery({
+        ...createQuery(api, robotEndpoints.listRobots, {}),
+        staleTime: 0,
+      });
       void queryClient.prefetchQuery(createQuery(api, siteEndpoints.listSites, {}));
     }
 
@@ -78,9 +82,11 @@ export class FleetSync {
     if (this.isRunning) await this.keyring.retainKeys(fleet.map(({ id }) => id));
     for (const { id, role, geofenceVersion, mapVersion } of fleet) {
       if (!this.isRunning) return;
-      if (role === 'owner' && !this.keyring.hasKey(id)) await this.keyring.getCredentials(id);
-      if (role === 'owner') await this.prefetchVersion(createMapQuery(api, id), mapVersion);
-      await this.prefetchVersion(createGeofenceQuery(api, id), geofenceVersion);
+      await Promise.allSettled([
+        this.prefetchVersion(createGeofenceQuery(api, id), geofenceVersion),
+        role === 'owner' && this.prefetchVersion(createMapQuery(api, id), mapVersion),
+        role === 'owner' && !this.keyring.hasKey(id) && this.keyring.getCredentials(id),
+      ]);
     }
   }
 

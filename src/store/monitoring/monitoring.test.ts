@@ -50,6 +50,15 @@ test('uploads a breach later, ended at its last fix before the disconnect', asyn
     .toMatchObject([{ at: robot.getTime(-620), clearedAt: robot.getTime(-600) }]);
 });
 
+test("uploads a breach when the phone's storage is full", async () => {
+  const { robot, phone, mower } = await startConnectedPhone();
+  phone.adapters.storage.beforeWrite = (key) => {
+    if (!key.startsWith('cache')) throw new Error('disk full');
+  };
+  mower.drivePath(BREACH_PATH);
+  await expect.poll(() => robot.listEvents()).toHaveLength(1);
+});
+
 test('ends a breach that was open when the app stopped', async () => {
   const { robot, phone, mower } = await startConnectedPhone();
   mower.drivePath(BREACH_PATH);

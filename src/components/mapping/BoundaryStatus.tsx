@@ -19,7 +19,7 @@ function explainProblem({ boundary, trim }: BoundaryReview, unitSystem: UnitSyst
     : 'Continue around the whole zone, or record it again.';
 }
 
-export function BoundaryVerdict({
+export function BoundaryStatus({
   review,
   gaps,
 }: {
