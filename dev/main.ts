@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { openDatabase } from '@swathline/server/db/database';
@@ -12,6 +11,7 @@ import { DEV_DATABASE_URL, ensureDatabase } from './server/databases';
 import { buildDevServer } from './server/devServer';
 import { startMailCatcher } from './server/mailCatcher';
 import { buildSimulator } from './simulator/simulator';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './tools/expoCli';
 
 const isPhone = parseArgs({ options: { phone: { type: 'boolean' } } }).values.phone;
 const { HOST, PORT, SIMULATOR_PORT, APP_PORT } = readSettings(
@@ -29,21 +29,17 @@ const appOrigins = [`http://localhost:${APP_PORT}`, `http://127.0.0.1:${APP_PORT
 
 /** Metro is the only child process. When either it or this process ends, so does the other. */
 function startMetro(serverUrl: string, simulatorUrl: string): void {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const targetOptions = isPhone
     ? ['--dev-client', '--scheme', 'swathline', '--lan']
     : ['--localhost'];
   const metro = spawn(
     process.execPath,
-    [expoCli, 'start', '--port', String(APP_PORT), ...targetOptions],
+    [EXPO_CLI_PATH, 'start', '--port', String(APP_PORT), ...targetOptions],
     {
       cwd: fileURLToPath(new URL(isPhone ? 'phone' : '.', import.meta.url)),
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
+        ...EXPO_ENVIRONMENT,
         EXPO_PUBLIC_SERVER_URL: serverUrl,
         EXPO_PUBLIC_SIMULATOR_URL: simulatorUrl,
         ...(isPhone && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),

@@ -10,7 +10,7 @@ const STRIPE_SPACING_M = 4;
 const STRIPE_MARGIN_M = 4;
 
 /** Positions along `waypoints`, at most `spacingM` apart. */
-export function interpolateRoute(waypoints: AirfieldPoint[], spacingM: number): LatLon[] {
+function interpolateRoute(waypoints: AirfieldPoint[], spacingM: number): LatLon[] {
   return waypoints.slice(1).flatMap(([endU, endV], index) => {
     const [startU, startV] = waypoints[index];
     const stepCount = Math.ceil(Math.hypot(endU - startU, endV - startV) / spacingM);

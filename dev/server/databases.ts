@@ -11,15 +11,12 @@ function replaceDatabaseName(databaseName: string): string {
   return url.href;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 /** Runs a statement in the `postgres` database of the development PostgreSQL server. */
-export async function runMaintenanceQuery(
-  text: string,
-  values?: unknown[],
-): Promise<pg.QueryResult> {
+async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
   const client = new pg.Client(replaceDatabaseName('postgres'));
   try {
     await client.connect();
