@@ -1,6 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS, STREAM_PATH } from '@swathline/domain/schemas/stream';
 import { SECOND_MS } from '@swathline/domain/time';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
 import type { App } from '../http/types';
 import { startPeriodicTask } from '../tasks/periodicTask';
 import { ChangeListener } from './ChangeListener';
@@ -40,13 +41,14 @@ export async function registerStreamRoutes(app: App, context: ServerContext): Pr
     await listener.close();
   });
 
-  app.get(
-    STREAM_PATH,
-    {
-      websocket: true,
-      schema: { hide: false, summary: 'Open a WebSocket for live status and alerts' },
+  app.route({
+    method: 'GET',
+    url: STREAM_PATH,
+    schema: { summary: 'Open a WebSocket for live status and alerts' },
+    handler: () => {
+      throw new HttpError(426, 'upgradeRequired', `${STREAM_PATH} requires a WebSocket upgrade`);
     },
-    (socket, { caller }) => {
+    wsHandler: (socket, { caller }) => {
       if (!listener.isListening) return socket.terminate();
       const client = new StreamClient(context, socket, caller);
       hub.clients.add(client);
@@ -54,5 +56,5 @@ export async function registerStreamRoutes(app: App, context: ServerContext): Pr
       client.sendMessage({ type: 'ready' });
       client.sendQueuedAlerts();
     },
-  );
+  });
 }
