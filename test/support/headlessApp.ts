@@ -25,6 +25,9 @@ export async function startSyncedPhone(server, robot) {
     .poll(phone.adapters.storage.getAllKeys)
     .toContainEqual(expect.stringMatching(`/geofence.*${robot.id}`));
   await expect
+    .poll(phone.adapters.secureStorage.getAllKeys)
+    .toContainEqual(expect.stringMatching(`bleKey.*${robot.id}`));
+  await expect
     .poll(() => server.runSql('select from push_tokens where user_id = $1', [robot.owner.id]))
     .not.toEqual([]);
   return { phone, mower, services };

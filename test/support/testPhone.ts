@@ -10,6 +10,9 @@ import { createMemoryStorage } from './memoryStorage';
 import { openSocket } from './streamClient';
 import { startTcpProxy } from './tcpProxy';
 
+/** Lets Node's HTTP agent discard the keep-alive sockets that the proxy destroyed. */
+const RECONNECT_DELAY_MS = 50;
+
 function subscribe(listeners, listener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -46,7 +49,8 @@ export async function createTestPhone(server, user) {
     tapNotification: (alert) => openListeners.forEach((listener) => listener(alert)),
     setOnline(isOnline) {
       network.setOnline(isOnline);
-      if (isOnline) reconnectListeners.forEach((listener) => listener());
+      if (isOnline)
+        setTimeout(() => reconnectListeners.forEach((listener) => listener()), RECONNECT_DELAY_MS);
     },
     /** Puts a fake robot with these credentials in Bluetooth range. */
     addMower(device) {

@@ -7,6 +7,7 @@ import { loadUserStore, type UserContext } from '../userContext';
 
 /** The Bluetooth write key of each owned robot, one keychain entry per robot. */
 export class BleKeyring {
+  private readonly prefetchedRobotIds = new Set<string>();
   private constructor(
     private readonly context: UserContext,
     /** The keychain cannot list its entries. */
@@ -29,13 +30,17 @@ export class BleKeyring {
     return credentials;
   }
 
-  hasKey(robotId: string): boolean {
-    return this.robotIds.getState().includes(robotId);
+  /** Ensures that the keychain holds the key, with one keychain read per robot and launch. */
+  async prefetchKey(robotId: string): Promise<void> {
+    if (this.prefetchedRobotIds.has(robotId)) return;
+    await this.getCredentials(robotId);
+    this.prefetchedRobotIds.add(robotId);
   }
 
   /** Erases the key of every robot that is not in `robotIds`. */
   async retainKeys(robotIds: string[]): Promise<void> {
     for (const obsoleteId of this.robotIds.getState().filter((id) => !robotIds.includes(id))) {
+      this.prefetchedRobotIds.delete(obsoleteId);
       await this.getEntry(obsoleteId).remove();
       await this.robotIds.updateState((ids) => ids.filter((id) => id !== obsoleteId));
     }

@@ -85,7 +85,7 @@ export class FleetSync {
       await Promise.allSettled([
         this.prefetchVersion(createGeofenceQuery(api, id), geofenceVersion),
         role === 'owner' && this.prefetchVersion(createMapQuery(api, id), mapVersion),
-        role === 'owner' && !this.keyring.hasKey(id) && this.keyring.getCredentials(id),
+        role === 'owner' && this.keyring.prefetchKey(id),
       ]);
     }
   }
