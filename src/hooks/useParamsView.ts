@@ -8,10 +8,10 @@ export function useParamsView(robot: Robot): ParamsView {
   const writes = useStore(useServices().writeQueue.store);
   const robotParams = useConnectedValue(robot.id, 'params');
   // The server learns of accepted values only from the robot's next report.
-  const isAccepted = useConnectedValue(robot.id, 'areParamsAccepted');
-  return deriveParamsView(
-    isAccepted ? { ...robot.params, ...robotParams } : robot.params,
-    writes,
-    robotParams,
-  );
+  const accepted = useConnectedValue(robot.id, 'acceptedParams');
+  const knownParams =
+    accepted && accepted.version > robot.params.version
+      ? { ...robot.params, ...accepted }
+      : robot.params;
+  return deriveParamsView(knownParams, writes, robotParams);
 }

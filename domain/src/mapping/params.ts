@@ -31,7 +31,9 @@ export function pickVersionedParams({
  * version, or the same version with other values. Returns `known` itself when nothing changes.
  */
 export function reconcileParams(known: MapParams, reported: VersionedParams): MapParams {
-  if (reported.version < known.version) return known;
+  if (reported.version < known.version) {
+    return known.syncState === 'pending' ? known : { ...known, syncState: 'pending' };
+  }
   if (reported.version === known.version && hasSameValues(reported, known)) {
     return known.syncState === 'pending' ? { ...known, syncState: 'synced' } : known;
   }
@@ -45,10 +47,8 @@ export function reconcileParams(known: MapParams, reported: VersionedParams): Ma
 
 /** Applies a write that the phone made over Bluetooth, which is never a conflict in itself. */
 export function applyBluetoothWrite(known: MapParams, written: VersionedParams): MapParams {
+  if (known.version > written.version) return known;
   const reconciled = reconcileParams(known, written);
-  const isSuperseded = reconciled.version > written.version;
   const replacedOtherWrite = reconciled.conflict?.version === written.version;
-  return isSuperseded || replacedOtherWrite
-    ? reconciled
-    : { ...reconciled, syncState: 'synced', conflict: null };
+  return replacedOtherWrite ? reconciled : { ...reconciled, syncState: 'synced', conflict: null };
 }

@@ -20,12 +20,29 @@ function findTimeZone(name: string): string | null {
   }
 }
 
+/** Lets a zone be given by its city alone. */
+const REGION_PREFIXES = [
+  '',
+  'Europe/',
+  'America/',
+  'Asia/',
+  'Africa/',
+  'Australia/',
+  'Pacific/',
+  'Atlantic/',
+];
+
 export const UNKNOWN_TIME_ZONE_MESSAGE = 'Enter a time zone, such as Europe/Amsterdam';
 
 export const timeZoneSchema = z
   .string()
   .trim()
-  .overwrite((name) => findTimeZone(name.replace(/ +/g, '_')) ?? '')
+  .overwrite(
+    (name) =>
+      REGION_PREFIXES.map((prefix) => findTimeZone(prefix + name.replace(/ +/g, '_'))).find(
+        Boolean,
+      ) ?? '',
+  )
   .min(1, UNKNOWN_TIME_ZONE_MESSAGE);
 
 export const siteInputSchema = z.object({

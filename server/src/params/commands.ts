@@ -82,7 +82,7 @@ export async function applyReportedParams(
 ): Promise<MapParams> {
   const params = reconcileParams(known, reported);
   if (params === known) return known;
-  if (params.conflict) {
+  if (params.conflict !== known.conflict) {
     const [robot] = await selectRobots(transaction, eq(robots.id, known.robotId));
     await appendRobotEntry(transaction, createRobotActor(robot), robot, {
       action: 'paramsChanged',

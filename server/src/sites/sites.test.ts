@@ -14,7 +14,7 @@ test('normalizes a code, name and time zone as people type them', async () => {
       await http.post('/sites', {
         code: ' nfd01 ',
         name: ' Northfield ',
-        timeZone: 'america/new york',
+        timeZone: 'new york',
       })
     ).data,
   ).toMatchObject(SITE);

@@ -84,5 +84,5 @@ export async function ingestUploads(
     'status',
     changedStates.map(({ robotId }) => robotId),
   );
-  return items.map((item) => (item ? createInstructions(item) : createDeviceTokenError()));
+  return items.map((item) => (item ? createInstructions(item.device) : createDeviceTokenError()));
 }

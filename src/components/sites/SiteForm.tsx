@@ -51,12 +51,12 @@ export function SiteForm({ site }: { site?: Site }): ReactNode {
           control={control}
           name="timeZone"
           label="Time zone"
-          hint="History, statistics and exports use its days."
+          hint="A zone or its city, such as Amsterdam. History and exports use its days."
           autoCapitalize="none"
           autoCorrect={false}
         />
       </Card>
-      {site && <SiteRemoval site={site} />}
+      {site && !formState.isDirty && <SiteRemoval site={site} />}
       <UnsavedChangesGuard hasChanges={formState.isDirty} save={save} />
     </ScreenBody>
   );

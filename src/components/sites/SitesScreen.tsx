@@ -52,7 +52,7 @@ export function SitesScreen(): ReactNode {
           <EmptyState
             icon={MapPinIcon}
             title="No sites yet"
-            message="A site’s code ties your maps, alarms and audit log to one place."
+            message="A site’s code ties your maps, alarms and audit log to one place. Only sites that you own are listed here."
           />
         }
       />

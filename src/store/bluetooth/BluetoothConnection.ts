@@ -18,8 +18,8 @@ export interface ConnectedRobot {
   robotId: string;
   status: RobotStatus;
   params: VersionedParams;
-  /** True once the user has accepted `params` after a conflict. */
-  areParamsAccepted?: boolean;
+  /** The robot's values that the user accepted after a conflict. */
+  acceptedParams?: VersionedParams;
   configuration: Configuration;
 }
 
@@ -125,6 +125,7 @@ export class BluetoothConnection {
         this.updateConnected(robotId, {
           status: this.createStatus(robotId, await this.robotLink.readStatus()),
         });
+        this.updateConnected(robotId, { params: await this.robotLink.readParams() });
         this.schedulePoll(robotId);
       } catch {
         if (this.getConnected(robotId)) this.disconnect();

@@ -21,7 +21,14 @@ export class ParamsWriter {
   /** `body.version` is the version that the user saw. */
   async saveParams(robot: Robot, body: ParamsWrite): Promise<void> {
     await this.removeRefusedWrites(robot.id);
-    if (!this.bluetooth.getConnected(robot.id)) return this.enqueueWrite(robot.id, body);
+    if (!this.bluetooth.getConnected(robot.id)) {
+      if (robot.cloudEnabled) return this.enqueueWrite(robot.id, body);
+      throw new ApiError(
+        403,
+        'subscriptionNeeded',
+        'Subscription needed. Without one, save within Bluetooth range.',
+      );
+    }
     try {
       await this.writeOverBluetooth(robot.id, body);
     } catch (error) {
@@ -37,7 +44,7 @@ export class ParamsWriter {
         await this.context.api.request(mappingEndpoints.dismissParamsConflict, { params: { id } }),
       );
     await this.removeRefusedWrites(id);
-    this.bluetooth.updateConnected(id, { areParamsAccepted: true });
+    this.bluetooth.updateConnected(id, { acceptedParams: this.bluetooth.getConnected(id)?.params });
   }
 
   async uploadParams({ robotId, body }: QueuedParamsWrite): Promise<void> {
@@ -76,7 +83,7 @@ export class ParamsWriter {
         message: 'The robot has newer parameters',
       });
     }
-    this.bluetooth.updateConnected(robotId, { params: stored, areParamsAccepted: false });
+    this.bluetooth.updateConnected(robotId, { params: stored, acceptedParams: undefined });
   }
 
   private enqueueWrite(
