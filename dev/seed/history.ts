@@ -1,13 +1,17 @@
 import { createHash } from 'node:crypto';
 import { eventEndpoints } from '@swathline/domain/endpoints/events';
+import { OFFLINE_TIMEOUT_MS } from '@swathline/domain/monitoring/eventTypes';
 import type { EndReason } from '@swathline/domain/schemas/history';
 import type { GeoPoint } from '@swathline/domain/schemas/primitives';
 import type { Fault } from '@swathline/domain/schemas/telemetry';
 import { HOUR_MS, MINUTE_MS } from '@swathline/domain/time';
+import type { ServerContext } from '@swathline/server/context';
+import { detectOfflineRobots } from '@swathline/server/telemetry/rules/offline';
 import type { ApiClient } from '@/lib/api/apiClient';
 import type { ManualClock } from '../../test/fakes/ManualClock';
 import type { Plot } from '../airfield/layout';
 import { createExitRoute } from '../airfield/routes';
+import { DEMO_DEVICES } from '../demo';
 import type { FakeCloudModule } from '../robot/FakeCloudModule';
 import type { FakeRobot } from '../robot/FakeRobot';
 import { createWorkSession } from './workSessions';
@@ -105,4 +109,22 @@ export async function seedWorkDay(
   }
   clock.nowMs = Math.max(clock.nowMs, Date.parse(workSession.end));
   await cloudModule.uploadWorkSession(workSession);
+}
+
+/** Replays the last minutes, in which every robot reports except the one that the demo keeps offline. */
+export async function seedOfflineEvent(
+  context: ServerContext,
+  clock: ManualClock,
+  seededRobots: SeededRobot[],
+): Promise<void> {
+  const offlineSerial = DEMO_DEVICES.find(({ activity }) => activity === 'offline')?.serial;
+  clock.nowMs = Date.now() - 2 * OFFLINE_TIMEOUT_MS;
+  for (let elapsedMs = 0; elapsedMs <= OFFLINE_TIMEOUT_MS; elapsedMs += MINUTE_MS) {
+    for (const { robot, cloudModule } of seededRobots) {
+      if (elapsedMs === 0 || robot.credentials.serial !== offlineSerial)
+        await cloudModule.sendReport();
+    }
+    await detectOfflineRobots(context);
+    clock.advance(MINUTE_MS);
+  }
 }

@@ -25,7 +25,7 @@ import {
 } from '../demo';
 import { FakeCloudModule } from '../robot/FakeCloudModule';
 import { FakeRobot } from '../robot/FakeRobot';
-import { type SeededRobot, seedWorkDay } from './history';
+import { type SeededRobot, seedOfflineEvent, seedWorkDay } from './history';
 import { seedMap } from './maps';
 
 const HISTORY_DAYS = 90;
@@ -81,7 +81,7 @@ async function seedFleet(
   return seededRobots;
 }
 
-async function seedAirfield(context: SeedContext): Promise<void> {
+async function seedAirfield(context: SeedContext): Promise<SeededRobot[]> {
   const { database, clock } = context;
   const firstDayStartMs = Math.floor(clock.nowMs / DAY_MS) * DAY_MS;
   for (const { serial, claim } of DEMO_DEVICES) {
@@ -97,6 +97,7 @@ async function seedAirfield(context: SeedContext): Promise<void> {
     for (const seededRobot of seededRobots)
       await seedWorkDay(seededRobot, { index, startMs }, clock, supervisorApi);
   }
+  return seededRobots;
 }
 
 /** Fills an empty database through the real API, on a clock that starts 90 days ago. */
@@ -121,11 +122,12 @@ export async function seedDatabase(database: Database): Promise<void> {
     historyRetentionMonths: MIN_HISTORY_RETENTION_MONTHS,
     logLevel: 'warn',
   });
-  await seedAirfield({
+  const seededRobots = await seedAirfield({
     database,
     clock,
     serverUrl: await app.listen({ host: '127.0.0.1', port: 0 }),
   });
+  await seedOfflineEvent(context, clock, seededRobots);
   await sendQueuedMail(context);
   await app.close();
   await provisionDevice(database, getDemoCredentials(UNCLAIMED_SERIAL));

@@ -6,6 +6,7 @@ import {
 } from '@swathline/domain/schemas/auditExport';
 import type { Robot } from '@swathline/domain/schemas/robots';
 import { useState } from 'react';
+import { ApiError } from '@/lib/api/apiClient';
 import { renderAuditDocument } from '@/lib/auditExport/document';
 import { formatNumber } from '@/lib/format/units';
 import { useAction } from './useAction';
@@ -44,16 +45,24 @@ export function useExport(
       setProgressText('Drawing the pages…');
       await adapters.sharing.sharePdf(renderAuditDocument(auditExport, unitSystem), fileName);
     } else {
-      await adapters.sharing.shareDownload({
-        ...api.describeDownload(historyEndpoints.exportPoints, {
-          params: { id: robot.id, format },
-          querystring,
-        }),
-        fileName,
-        mimeType: POINT_FORMAT_MIME_TYPES[format],
-        onProgress: (byteCount) =>
-          setProgressText(`Downloaded ${formatNumber(byteCount / BYTES_PER_MB, 1)} MB…`),
-      });
+      await adapters.sharing
+        .shareDownload({
+          ...api.describeDownload(historyEndpoints.exportPoints, {
+            params: { id: robot.id, format },
+            querystring,
+          }),
+          fileName,
+          mimeType: POINT_FORMAT_MIME_TYPES[format],
+          onProgress: (byteCount) =>
+            setProgressText(`Downloaded ${formatNumber(byteCount / BYTES_PER_MB, 1)} MB…`),
+        })
+        .catch(() => {
+          throw new ApiError(
+            null,
+            'downloadFailed',
+            'The download failed. Check your connection and free space.',
+          );
+        });
     }
     onShared();
   });

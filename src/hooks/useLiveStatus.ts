@@ -17,7 +17,10 @@ interface LiveStatus {
 /** The robot's status over Bluetooth while it is connected, and otherwise from the cloud. */
 export function useLiveStatus(robot: Robot): LiveStatus {
   const bluetoothStatus = useConnectedValue(robot.id, 'status');
-  const status = bluetoothStatus ?? robot.status;
+  const reportedStatus = bluetoothStatus ?? robot.status;
+  // Theft mode shows at once, also for a robot that is offline and cannot confirm it.
+  const status: RobotStatus | null =
+    reportedStatus && robot.theftMode ? { ...reportedStatus, state: 'theft' } : reportedStatus;
   const cloudConnection = useClockValue((nowMs) =>
     isCloudOnline(robot, nowMs) ? 'cloud' : 'offline',
   );

@@ -92,6 +92,13 @@ describe('Review', () => {
     await expectLabel('Area: 16 m²');
   });
 
+  test('a zone saved offline shows on the map', async () => {
+    const { phone } = await recordPath('0,0 4,0 4,4 0,4');
+    phone.setOnline(false);
+    await pressTexts('Finish', 'Save zone', 'Done');
+    await waitFor(() => expect(listMapShapes('unsent')[0].points).toHaveLength(4));
+  });
+
   test('draws a bounded number of points', async () => {
     await recordPath(createCircle(2500).map(toMetres).join(' '));
     await pressTexts('Finish');

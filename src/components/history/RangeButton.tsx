@@ -1,3 +1,4 @@
+import { MAX_RANGE_DAYS } from '@swathline/domain/limits';
 import { addDays } from '@swathline/domain/time';
 import { type ReactNode, useState } from 'react';
 import { useAdapters } from '@/hooks/useServices';
@@ -30,7 +31,10 @@ export function RangeButton({ range, today, onChange }: RangeButtonProps): React
 
   function changeDay(end: keyof DayRange, day: string): void {
     const changedRange = { ...range, [end]: day };
-    onChange(changedRange.from <= changedRange.to ? changedRange : { from: day, to: day });
+    const isValid =
+      changedRange.from <= changedRange.to &&
+      changedRange.to < addDays(changedRange.from, MAX_RANGE_DAYS);
+    onChange(isValid ? changedRange : { from: day, to: day });
     setEditedEnd(null);
   }
 
@@ -43,7 +47,11 @@ export function RangeButton({ range, today, onChange }: RangeButtonProps): React
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Date range" onClose={() => setIsOpen(false)}>
+        <Dialog
+          title="Date range"
+          message={`At most ${MAX_RANGE_DAYS} days at a time.`}
+          onClose={() => setIsOpen(false)}
+        >
           <SegmentedControl
             label="Presets"
             options={presets}

@@ -6,8 +6,15 @@ import { useGeofenceStatus } from '@/hooks/useGeofenceStatus';
 import { useLiveStatus } from '@/hooks/useLiveStatus';
 import { useGeofence, useRobotMap } from '@/hooks/useRobot';
 import { usePreferences } from '@/hooks/useServices';
+import { useUnsentZones } from '@/hooks/useUnsentZones';
 import { IMAGERY_MAP_COLORS, type MapColors, STANDARD_MAP_COLORS } from '@/theme/mapColors';
-import { createGeofenceShapes, createMapShapes, createMarker, createTraceShapes } from './shapes';
+import {
+  createArea,
+  createGeofenceShapes,
+  createMapShapes,
+  createMarker,
+  createTraceShapes,
+} from './shapes';
 
 export function useMapColors(): MapColors {
   return usePreferences().baseMap === 'standard' ? STANDARD_MAP_COLORS : IMAGERY_MAP_COLORS;
@@ -17,7 +24,16 @@ export function useMapColors(): MapColors {
 export function useZoneShapes(robotId: string): MapShape[] {
   const colors = useMapColors();
   const { data: map } = useRobotMap(robotId);
-  return useMemo(() => (map ? createMapShapes(map, colors) : []), [map, colors]);
+  const unsentZones = useUnsentZones(robotId);
+  return useMemo(
+    () => [
+      ...(map ? createMapShapes(map, colors) : []),
+      ...unsentZones.flatMap(({ id, outline }) =>
+        createArea(`unsent-${id}`, outline, colors.casing, colors.zoneFill),
+      ),
+    ],
+    [map, unsentZones, colors],
+  );
 }
 
 /** The robot's zones, corridors and geofence; without `geofenceVersion`, the current one. */

@@ -16,7 +16,7 @@ import { useRecordingStart } from './useRecordingStart';
 export function MappingSetup({ sites }: { sites: Site[] }): ReactNode {
   const robot = useRouteRobot();
   const { recordings } = useServices();
-  const [siteId, setSiteId] = useState(sites.length === 1 ? sites[0].id : robot.siteId);
+  const [siteId, setSiteId] = useState(robot.siteId ?? (sites.length === 1 ? sites[0].id : null));
   const site = sites.find(({ id }) => id === siteId);
   const { start, isReachable } = useRecordingStart(
     robot,
@@ -32,6 +32,13 @@ export function MappingSetup({ sites }: { sites: Site[] }): ReactNode {
         <ActionButton label="Start recording" isDisabled={!site || !isReachable} action={start} />
       }
     >
+      {robot.siteId !== null && !sites.some(({ id }) => id === robot.siteId) && (
+        <Banner
+          tone="warning"
+          title={`${robot.siteCode} is archived`}
+          message="Restore it under Sites, or choose another site."
+        />
+      )}
       <SitePicker sites={sites} siteId={siteId} onChange={setSiteId} />
       <ScanFailureNotice />
       {isReachable ? (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useFleet } from '@/hooks/useRobot';
 import { useServices } from '@/hooks/useServices';
 import type { Recording } from '@/store/mapping/RecordingList';
 import { Banner } from '../ui/Banner';
@@ -25,6 +26,7 @@ function describeRecording({ status, siteCode, zoneName, cloudMapVersion }: Reco
 
 /** Leads back to each recording that is not yet saved everywhere. */
 export function RecordingBanners({ robotId }: { robotId?: string }): ReactNode {
+  const { data: fleet = [] } = useFleet();
   return useStore(useServices().recordings.store)
     .filter(
       (recording) => recording.status !== 'saved' && (!robotId || recording.robotId === robotId),
@@ -37,7 +39,7 @@ export function RecordingBanners({ robotId }: { robotId?: string }): ReactNode {
         {...describeRecording(recording)}
         onPress={() =>
           router.push(
-            recording.status === 'recording'
+            recording.status === 'recording' && fleet.some(({ id }) => id === recording.robotId)
               ? `/robots/${recording.robotId}/mapping`
               : `/recordings/${recording.id}`,
           )

@@ -8,6 +8,7 @@ import { useRobotMap } from '@/hooks/useRobot';
 import { usePreferences, useServices } from '@/hooks/useServices';
 import { useSites } from '@/hooks/useSites';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useUnsentZones } from '@/hooks/useUnsentZones';
 import { formatPeriod, getPhoneTimeZone } from '@/lib/format/time';
 import { formatArea, formatNumber } from '@/lib/format/units';
 import { reviewBoundary } from '@/lib/recording/review';
@@ -30,6 +31,14 @@ import { createReviewShapes } from './reviewShapes';
 const formSchema = z.object({ zoneName: nameSchema });
 const TRIM_LABELS = { overshoot: 'Trim the overlap', loop: 'Remove the loop' };
 
+function useDefaultZoneName(robotId: string): string {
+  const savedNames = useRobotMap(robotId).data?.zones.map(({ name }) => name) ?? [];
+  const usedNames = [...savedNames, ...useUnsentZones(robotId).map(({ zoneName }) => zoneName)];
+  let zoneNumber = usedNames.length + 1;
+  while (usedNames.includes(`Zone ${zoneNumber}`)) zoneNumber++;
+  return `Zone ${zoneNumber}`;
+}
+
 export function ReviewForm({
   recording,
   points,
@@ -43,11 +52,11 @@ export function ReviewForm({
   const colors = useMapColors();
   const zoneShapes = useZoneShapes(robotId);
   const { data: sites = [] } = useSites('all');
-  const zoneCount = useRobotMap(robotId).data?.zones.length ?? 0;
+  const defaultZoneName = useDefaultZoneName(robotId);
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { zoneName: recording.zoneName || `Zone ${zoneCount + 1}` },
+    defaultValues: { zoneName: recording.zoneName || defaultZoneName },
   });
   const [isTrimmed, setIsTrimmed] = useState(recording.isTrimmed);
   const [areGapsAccepted, setAreGapsAccepted] = useState(false);

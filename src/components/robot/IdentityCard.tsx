@@ -54,6 +54,7 @@ export function IdentityCard({ robot }: { robot: Robot }): ReactNode {
           title="Move to another site"
           message="Earlier records keep the site code that they were made under."
           confirmLabel="Move robot"
+          isConfirmDisabled={!siteId || siteId === robot.siteId}
           onConfirm={() => siteId && updateRobot({ siteId })}
           onClose={() => setDialog(null)}
         >

@@ -15,16 +15,19 @@ import { SharingCard } from './SharingCard';
 const REMOVAL_MESSAGES = {
   owner:
     'Monitoring and all shares end, and anyone with its PIN can claim it. Its history stays on its site’s page for at least 12 months.',
+  ownerWithoutSite:
+    'Monitoring and all shares end, and anyone with its PIN can claim it. To keep its history within reach, move it to a site first.',
   supervisor: 'You will no longer see it or get its alerts. Its owner can share it again.',
 };
 
 export function RobotManagement(): ReactNode {
   const robot = useRouteRobot();
-  const { api, queryClient } = useServices();
+  const { api, bluetooth, queryClient } = useServices();
   const isOwner = robot.role === 'owner';
 
   async function removeRobot(): Promise<void> {
     await api.request(robotEndpoints.removeRobot, { params: { id: robot.id } });
+    if (bluetooth.getConnected(robot.id)) bluetooth.disconnect();
     router.dismissTo('/');
     await queryClient.invalidateQueries({ queryKey: [robotEndpoints.listRobots.url] });
   }
@@ -50,7 +53,7 @@ export function RobotManagement(): ReactNode {
         variant="danger"
         icon={TrashIcon}
         title="Remove this robot?"
-        message={REMOVAL_MESSAGES[robot.role]}
+        message={REMOVAL_MESSAGES[isOwner && !robot.siteId ? 'ownerWithoutSite' : robot.role]}
         confirmLabel="Remove"
         onConfirm={removeRobot}
       />

@@ -7,6 +7,7 @@ import { Dialog, type DialogProps } from './Dialog';
 export interface ConfirmDialogProps extends DialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** The dialog closes when this succeeds, and shows its error otherwise. */
   onConfirm: () => unknown;
 }
@@ -14,6 +15,7 @@ export interface ConfirmDialogProps extends DialogProps {
 export function ConfirmDialog({
   confirmLabel,
   isDestructive,
+  isConfirmDisabled,
   onConfirm,
   children,
   ...dialogProps
@@ -28,6 +30,7 @@ export function ConfirmDialog({
       <ActionButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
+        isDisabled={isConfirmDisabled}
         action={confirmation}
       />
       <Button label="Cancel" onPress={dialogProps.onClose} />

@@ -1,3 +1,4 @@
+import type { LatLon } from '@swathline/domain/schemas/primitives';
 import type { Site } from '@swathline/domain/schemas/sites';
 import { MINUTE_MS } from '@swathline/domain/time';
 import { PointLog } from '@/lib/recording/PointLog';
@@ -20,6 +21,8 @@ export interface Recording {
   zoneName: string;
   isTrimmed: boolean;
   extendGeofence: boolean;
+  /** A simplified polygon that shows the zone on the map until the cloud has it. */
+  outline: LatLon[];
   isOnRobot: boolean;
   /** The map version that holds the zone, once the cloud has it. */
   cloudMapVersion: number | null;
@@ -71,6 +74,7 @@ export class RecordingList {
       zoneName: '',
       isTrimmed: false,
       extendGeofence: true,
+      outline: [],
       isOnRobot: false,
       cloudMapVersion: null,
       refusalMessage: null,

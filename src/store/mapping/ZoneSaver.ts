@@ -1,9 +1,11 @@
 import { mappingEndpoints } from '@swathline/domain/endpoints/mapping';
+import { limitPointCount } from '@swathline/domain/geometry/simplify';
 import { encodeMapChanges } from '@swathline/domain/mapping/mapChanges';
 import type { LatLon, TimedPoint } from '@swathline/domain/schemas/primitives';
 import { createStore } from 'zustand/vanilla';
 import { isPermanentRefusal } from '@/lib/api/apiClient';
 import { getCachedRobot, onFleetChange } from '@/lib/api/queries';
+import { MAX_DRAWN_POINTS } from '@/lib/recording/progress';
 import { reviewBoundary } from '@/lib/recording/review';
 import type { BluetoothConnection } from '../bluetooth/BluetoothConnection';
 import type { UserContext } from '../userContext';
@@ -46,8 +48,10 @@ export class ZoneSaver {
 
   /** Resolves once the save is stored on the phone. Both writes continue in the background. */
   async saveZone(recording: Recording, options: SaveOptions): Promise<void> {
+    const { polygon } = await this.loadGeometry({ ...recording, ...options });
     await this.recordings.updateRecording(recording.id, {
       ...options,
+      outline: limitPointCount(polygon, MAX_DRAWN_POINTS),
       status: 'saving',
       isOnRobot: false,
       refusalMessage: null,
