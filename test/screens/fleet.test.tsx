@@ -36,6 +36,10 @@ async function createTwoRobots() {
   ];
 }
 
+async function listRobotNames() {
+  return (await screen.findAllByText(/^Mower/)).map(({ props }) => props.children);
+}
+
 async function createBreach() {
   const robot = await createFencedRobot(server);
   await robot.sendReports(OUTSIDE, OUTSIDE);
@@ -47,10 +51,15 @@ describe('Fleet', () => {
     const [, second] = await createTwoRobots();
     await second.sendReports({ faults: ['lift'] });
     await openApp(server, second.owner);
-    expect((await screen.findAllByText(/^Mower/)).map(({ props }) => props.children)).toEqual([
-      'Mower B',
-      'Mower A',
-    ]);
+    expect(await listRobotNames()).toEqual(['Mower B', 'Mower A']);
+  });
+
+  test('lists a critical alarm before a warning', async () => {
+    const [first, second] = await createTwoRobots();
+    await first.sendReports({ faults: ['tilt'] });
+    await second.sendReports({ faults: ['lift'] });
+    await openApp(server, second.owner);
+    expect(await listRobotNames()).toEqual(['Mower B', 'Mower A']);
   });
 
   test('filters by site', async () => {

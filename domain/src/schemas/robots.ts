@@ -64,6 +64,7 @@ export const robotSchema = z.object({
   removedAt: timestampSchema.nullable(),
   status: robotStatusSchema.nullable(),
   alarmCount: z.int(),
+  hasCriticalAlarm: z.boolean(),
   theftMode: theftModeSchema.nullable(),
   params: mapParamsSchema,
   mapVersion: versionSchema,

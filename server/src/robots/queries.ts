@@ -1,5 +1,6 @@
+import type { Severity } from '@swathline/domain/schemas/events';
 import type { RobotStatus } from '@swathline/domain/schemas/robots';
-import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { QueryScope, Transaction } from '../context';
 import type { Queryable } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -23,7 +24,8 @@ export type RobotRow = typeof robots.$inferSelect & {
   theftMode: typeof theftModes.$inferSelect | null;
   status: RobotStatus | null;
   lastSeen: Date | null;
-  alarmCount: number;
+  /** One for each active alarm. */
+  alarmSeverities: Severity[];
 };
 
 export type RobotIdentity = Pick<RobotRow, 'id' | 'name' | 'serial' | 'ownerId' | 'siteId'>;
@@ -78,10 +80,9 @@ export function selectRobots(
       theftMode: theftModes,
       status: liveStates.status,
       lastSeen: liveStates.lastSeen,
-      alarmCount: db.$count(
-        events,
-        and(eq(events.robotId, robots.id), sql`${events.active}`, isEventVisible(now)),
-      ),
+      alarmSeverities: sql<Severity[]>`array(
+        select ${events.severity} from ${events}
+        where ${events.robotId} = ${robots.id} and ${events.active} and ${isEventVisible(now)})`,
     })
     .from(robots)
     .innerJoin(devices, eq(devices.id, robots.deviceId))

@@ -21,7 +21,8 @@ export function toRobot(row: RobotRow, viewerId: string): Robot {
     lastSeen: isLive && row.lastSeen ? row.lastSeen.toISOString() : null,
     removedAt: row.removedAt?.toISOString() ?? null,
     status: isLive ? row.status : null,
-    alarmCount: row.alarmCount,
+    alarmCount: row.alarmSeverities.length,
+    hasCriticalAlarm: row.alarmSeverities.includes('critical'),
     theftMode: row.theftMode && {
       startedAt: row.theftMode.startedAt.toISOString(),
       startedBy: row.theftMode.startedBy,

@@ -18,7 +18,8 @@ import { RobotCard } from './RobotCard';
 /** The server sorts by name, and this keeps that order within each group. */
 function sortAlarmsFirst(robots: Robot[]): Robot[] {
   return [
-    ...robots.filter(({ alarmCount }) => alarmCount > 0),
+    ...robots.filter(({ hasCriticalAlarm }) => hasCriticalAlarm),
+    ...robots.filter(({ alarmCount, hasCriticalAlarm }) => alarmCount > 0 && !hasCriticalAlarm),
     ...robots.filter(({ alarmCount }) => alarmCount === 0),
   ];
 }

@@ -6,7 +6,7 @@ import { joinDetails } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/units';
 import { needsSubscription } from '@/lib/robotConnection';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
-import { getBatteryIcon, ROBOT_STATES } from '../status/appearance';
+import { getAlarmTone, getBatteryIcon, ROBOT_STATES } from '../status/appearance';
 import { ConnectionBadge } from '../status/ConnectionBadge';
 import { Badge } from '../ui/Badge';
 import { Card, Divider } from '../ui/Card';
@@ -56,7 +56,7 @@ function StatusLine({ robot }: { robot: Robot }): ReactNode {
       )}
       {robot.alarmCount > 0 && (
         <Badge
-          tone="danger"
+          tone={getAlarmTone(robot)}
           icon={TriangleAlertIcon}
           label={formatCount(robot.alarmCount, 'alarm')}
         />
@@ -70,10 +70,16 @@ function StatusLine({ robot }: { robot: Robot }): ReactNode {
 
 export const RobotCard = memo(function RobotCard({ robot }: { robot: Robot }): ReactNode {
   const styles = useStyles();
+  const theme = useTheme();
   const { isStatusStale } = useLiveStatus(robot);
   return (
     <Touchable onPress={() => router.push(`/robots/${robot.id}/overview`)}>
-      <Card style={[isStatusStale && styles.stale, robot.alarmCount > 0 && styles.alarmed]}>
+      <Card
+        style={[
+          isStatusStale && styles.stale,
+          robot.alarmCount > 0 && { borderColor: theme.text[getAlarmTone(robot)] },
+        ]}
+      >
         <Row gap="md">
           <Thumbnail outlines={robot.outlines} isMuted={isStatusStale} />
           <Column fill>
@@ -103,6 +109,5 @@ export const RobotCard = memo(function RobotCard({ robot }: { robot: Robot }): R
 
 const useStyles = createThemedStyles((theme) => ({
   stale: { backgroundColor: theme.isDark ? theme.background : theme.raisedSurface },
-  alarmed: { borderColor: theme.text.danger },
   freshness: { marginLeft: 'auto' },
 }));

@@ -5,7 +5,7 @@ import { useGeofenceStatus } from '@/hooks/useGeofenceStatus';
 import { useFreshnessText, useLiveStatus } from '@/hooks/useLiveStatus';
 import { useParamsView } from '@/hooks/useParamsView';
 import { needsSubscription } from '@/lib/robotConnection';
-import { FIX_TYPES, SYNC_STATES } from '../status/appearance';
+import { FIX_TYPES, getAlarmTone, SYNC_STATES } from '../status/appearance';
 import { Card } from '../ui/Card';
 import { ValueRow } from '../ui/Values';
 
@@ -28,7 +28,7 @@ export function StatusCard({ robot }: { robot: Robot }): ReactNode {
       <ValueRow
         label="Active alarms"
         value={String(robot.alarmCount || (needsSubscription(robot) ? 'Not monitored' : 'None'))}
-        tone={robot.alarmCount > 0 ? 'danger' : undefined}
+        tone={robot.alarmCount > 0 ? getAlarmTone(robot) : undefined}
       />
       {conflict ? (
         <ValueRow label="Map parameters" value="Conflict" tone="danger" />

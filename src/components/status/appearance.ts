@@ -1,5 +1,5 @@
 import type { SyncState } from '@swathline/domain/schemas/params';
-import type { RobotStatus } from '@swathline/domain/schemas/robots';
+import type { Robot, RobotStatus } from '@swathline/domain/schemas/robots';
 import type { FixType, RobotState } from '@swathline/domain/schemas/telemetry';
 import type { Tone } from '@/theme/tokens';
 import {
@@ -45,4 +45,8 @@ export function getBatteryIcon({ charging, batteryPct }: RobotStatus): IconCompo
   if (charging) return BatteryChargingIcon;
   if (batteryPct <= LOW_BATTERY_PCT) return BatteryLowIcon;
   return batteryPct >= FULL_BATTERY_PCT ? BatteryFullIcon : BatteryMediumIcon;
+}
+
+export function getAlarmTone({ hasCriticalAlarm }: Robot): Tone {
+  return hasCriticalAlarm ? 'danger' : 'warning';
 }
