@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { formatDistance } from '@/lib/format/units';
 import type { Tone } from '@/theme/tokens';
 import { useLiveStatus } from './useLiveStatus';
-import { useGeofence } from './useRobot';
+import { useGeofence } from './useRobotQuery';
 import { usePreferences } from './useServices';
 
 export function useGeofenceStatus(robot: Robot): { value: string; tone: Tone } {

@@ -16,7 +16,7 @@ import { acquireRobotLocks, isVisibleTo, type RobotRow, selectRobots } from './q
  * - `member`: the owner or a supervisor of a linked robot
  * - `owner`: the owner of a linked robot
  */
-type AccessLevel = 'history' | 'member' | 'owner';
+type RequiredAccess = 'history' | 'member' | 'owner';
 
 /** A request whose `id` parameter names a robot. */
 interface RobotRequest {
@@ -27,7 +27,7 @@ interface RobotRequest {
 async function requireRobot(
   scope: QueryScope,
   { caller, params }: RobotRequest,
-  level: AccessLevel,
+  level: RequiredAccess,
 ): Promise<RobotRow> {
   const [robot] = await selectRobots(scope, and(eq(robots.id, params.id), isVisibleTo(caller.id)));
   if (!robot || (robot.removedAt && level !== 'history')) throw createNotFoundError('robot');
@@ -40,7 +40,7 @@ async function requireRobot(
 export function readRobot(
   context: ServerContext,
   request: RobotRequest,
-  level: AccessLevel,
+  level: RequiredAccess,
 ): Promise<RobotRow> {
   return requireRobot(createQueryScope(context), request, level);
 }
@@ -49,7 +49,7 @@ export function readRobot(
 export function writeRobot<Result>(
   context: ServerContext,
   request: RobotRequest,
-  level: AccessLevel,
+  level: RequiredAccess,
   run: (transaction: Transaction, robot: RobotRow) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(context, async (transaction) => {

@@ -5,7 +5,7 @@ import { noteSchema, type RobotEvent } from '@swathline/domain/schemas/events';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useApiWrite } from '@/hooks/useApi';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { formatDate, formatDateTime, formatPreciseClock } from '@/lib/format/time';
 import { MapWithSheet } from '../map/MapWithSheet';
 import { createMarker } from '../map/shapes';

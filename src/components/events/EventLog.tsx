@@ -3,7 +3,7 @@ import { EVENT_TYPES } from '@swathline/domain/monitoring/eventTypes';
 import { type EventQuery, eventTypeSchema, severitySchema } from '@swathline/domain/schemas/events';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '@/hooks/useApi';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { SEVERITY_LABELS } from '@/lib/format/labels';
 import { NotificationBanner, UnreachableBanner } from '../status/banners';
 import { BluetoothBreachBanner } from '../status/BluetoothBreachBanner';

@@ -1,7 +1,7 @@
 import type { Robot } from '@swathline/domain/schemas/robots';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { joinDetails } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/units';
 import { RecordingBanners } from '../mapping/RecordingBanners';

@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApiWrite } from '@/hooks/useApi';
 import { usePhonePosition } from '@/hooks/usePhonePosition';
-import { useGeofence } from '@/hooks/useRobot';
+import { useGeofence } from '@/hooks/useRobotQuery';
 import { usePreferences } from '@/hooks/useServices';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createNumberInputSchema } from '@/lib/format/numberInput';

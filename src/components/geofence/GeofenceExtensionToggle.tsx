@@ -1,7 +1,7 @@
 import { reachesOutside } from '@swathline/domain/monitoring/coverage';
 import type { LatLon } from '@swathline/domain/schemas/primitives';
 import type { ReactNode } from 'react';
-import { useGeofence } from '@/hooks/useRobot';
+import { useGeofence } from '@/hooks/useRobotQuery';
 import { ToggleRow } from '../ui/Toggle';
 
 interface GeofenceExtensionToggleProps {

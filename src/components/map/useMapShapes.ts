@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { MapShape } from '@/adapters/mapView';
 import { useGeofenceStatus } from '@/hooks/useGeofenceStatus';
 import { useLiveStatus } from '@/hooks/useLiveStatus';
-import { useGeofence, useRobotMap } from '@/hooks/useRobot';
+import { useGeofence, useRobotMap } from '@/hooks/useRobotQuery';
 import { usePreferences } from '@/hooks/useServices';
 import { useUnsentZones } from '@/hooks/useUnsentZones';
 import { IMAGERY_MAP_COLORS, type MapColors, STANDARD_MAP_COLORS } from '@/theme/mapColors';

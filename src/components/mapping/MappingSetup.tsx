@@ -1,7 +1,7 @@
 import type { Site } from '@swathline/domain/schemas/sites';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useGeofence } from '@/hooks/useRobot';
+import { useGeofence } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import { MapWithSheet } from '../map/MapWithSheet';
 import { useRobotMarker, useWorkAreaShapes } from '../map/useMapShapes';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import type { Recording } from '@/store/mapping/RecordingList';
 import { Banner } from '../ui/Banner';

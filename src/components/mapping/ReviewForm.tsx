@@ -4,7 +4,7 @@ import { nameSchema, type TimedPoint } from '@swathline/domain/schemas/primitive
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useRobotMap } from '@/hooks/useRobot';
+import { useRobotMap } from '@/hooks/useRobotQuery';
 import { usePreferences, useServices } from '@/hooks/useServices';
 import { useSites } from '@/hooks/useSites';
 import { useSubmit } from '@/hooks/useSubmit';

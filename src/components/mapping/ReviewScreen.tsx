@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import { joinDetails } from '@/lib/format/labels';
 import { ConnectionBadge } from '../status/ConnectionBadge';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useBluetoothScan } from '@/hooks/useBluetooth';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import { CardGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';

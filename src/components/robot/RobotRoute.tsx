@@ -1,7 +1,7 @@
 import type { Robot } from '@swathline/domain/schemas/robots';
 import { useLocalSearchParams } from 'expo-router';
 import { createContext, type ReactNode, use } from 'react';
-import { useRobot } from '@/hooks/useRobot';
+import { useRobotQuery } from '@/hooks/useRobotQuery';
 import { joinDetails } from '@/lib/format/labels';
 import { canEditRobot } from '@/lib/robotConnection';
 import { ConnectionBadge } from '../status/ConnectionBadge';
@@ -29,7 +29,7 @@ interface RobotRouteProps {
 /** Loads the robot of the `robotId` route parameter, and shows its header above `children`. */
 export function RobotRoute({ title, isOwnerOnly, children }: RobotRouteProps): ReactNode {
   const { robotId } = useLocalSearchParams<{ robotId: string }>();
-  const query = useRobot(robotId);
+  const query = useRobotQuery(robotId);
   const robot = query.data;
   if (!robot)
     return (

@@ -2,7 +2,7 @@ import type { Configuration, WorkProfile } from '@swathline/domain/schemas/confi
 import type { ReactNode } from 'react';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useConfiguration } from '@/hooks/useConfiguration';
-import { useRobotMap } from '@/hooks/useRobot';
+import { useRobotMap } from '@/hooks/useRobotQuery';
 import { usePreferences } from '@/hooks/useServices';
 import { formatMillimetres } from '@/lib/format/units';
 import { getWeekday, splitSlotsByDay } from '@/lib/schedule';

@@ -6,7 +6,7 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useGeofenceStatus } from '@/hooks/useGeofenceStatus';
 import { useLiveStatus } from '@/hooks/useLiveStatus';
 import type { PhonePosition } from '@/hooks/usePhonePosition';
-import { useGeofence } from '@/hooks/useRobot';
+import { useGeofence } from '@/hooks/useRobotQuery';
 import { usePreferences, useUser } from '@/hooks/useServices';
 import { formatRecentTime } from '@/lib/format/time';
 import { formatDistance } from '@/lib/format/units';

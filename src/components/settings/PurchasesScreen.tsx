@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { Product } from '@/adapters/billing';
 import { useAction } from '@/hooks/useAction';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { joinDetails } from '@/lib/format/labels';

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { SPACING } from '@/theme/tokens';
 import { FONTS, TEXT_STYLES } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useSites } from '@/hooks/useSites';
 import { joinDetails } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/units';

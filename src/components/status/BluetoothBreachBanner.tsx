@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useFleet } from '@/hooks/useRobot';
+import { useFleet } from '@/hooks/useRobotQuery';
 import { useServices } from '@/hooks/useServices';
 import { formatDateTime, getPhoneTimeZone } from '@/lib/format/time';
 import type { BreachWrite } from '@/store/WriteQueue';

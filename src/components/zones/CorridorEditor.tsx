@@ -2,7 +2,7 @@ import { isInsidePolygon } from '@swathline/domain/geometry/containment';
 import type { Zone } from '@swathline/domain/schemas/mapping';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useRobotMap } from '@/hooks/useRobot';
+import { useRobotMap } from '@/hooks/useRobotQuery';
 import { usePreferences } from '@/hooks/useServices';
 import { MapWithSheet } from '../map/MapWithSheet';
 import { createDraftOutline, createZoneLabels } from '../map/shapes';

@@ -4,7 +4,7 @@ import type { RobotMap } from '@swathline/domain/schemas/mapping';
 import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '@/hooks/useApi';
 import { usePhonePosition } from '@/hooks/usePhonePosition';
-import { useRobotMap } from '@/hooks/useRobot';
+import { useRobotMap } from '@/hooks/useRobotQuery';
 import { usePreferences } from '@/hooks/useServices';
 import { joinDetails } from '@/lib/format/labels';
 import { formatArea, formatCount } from '@/lib/format/units';

@@ -15,7 +15,7 @@ export function useFleet(): UseQueryResult<Robot[]> {
 }
 
 /** Reads the robot from the live fleet. A removed robot is not in it, and is requested by id. */
-export function useRobot(robotId: string): UseQueryResult<Robot | undefined> {
+export function useRobotQuery(robotId: string): UseQueryResult<Robot | undefined> {
   const fleetRobot = useQuery({
     ...createQuery(useServices().api, robotEndpoints.listRobots, {}),
     select: ({ items }) => items.find(({ id }) => id === robotId),
