@@ -5,6 +5,7 @@ import { computeDigest } from '../audit/digest';
 import { createQueryScope, runTransaction, type ServerContext } from '../context';
 import { workSessions } from '../db/schema/history';
 import { robots } from '../db/schema/robots';
+import { HttpError } from '../http/errors';
 import { createUnclaimedError } from '../robots/access';
 import { findClaimAt } from '../robots/claims';
 import { selectRobots } from '../robots/queries';
@@ -19,8 +20,13 @@ export async function storeWorkSession(
 ): Promise<void> {
   const start = new Date(input.start);
   const scope = createQueryScope(context);
-  const robot = findClaimAt(await selectRobots(scope, eq(robots.deviceId, deviceId)), start);
-  if (!robot) throw createUnclaimedError();
+  const claims = await selectRobots(scope, eq(robots.deviceId, deviceId));
+  const robot = findClaimAt(claims, start);
+  if (!robot) {
+    throw claims.every(({ removedAt }) => removedAt)
+      ? createUnclaimedError()
+      : new HttpError(410, 'betweenClaims', `The device had no owner at start (${input.start})`);
+  }
 
   const trace = input.trace.toSorted((first, second) => first[2] - second[2]);
   const row = {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PARAMS } from '@swathline/domain/mapping/params';
 import type { ClaimInput } from '@swathline/domain/schemas/robots';
+import { addMs } from '@swathline/domain/time';
 import { eq } from 'drizzle-orm';
 import { appendRobotEntry } from '../audit/append';
 import { consumeAttempt, refundAttempt } from '../auth/rateLimit';
@@ -10,6 +11,7 @@ import { devices, robots } from '../db/schema/robots';
 import { HttpError } from '../http/errors';
 import type { Caller } from '../http/types';
 import { requireSite, requireTimeZone, requireUnarchived } from '../sites/queries';
+import { CLOCK_TOLERANCE_MS } from '../telemetry/rules/clock';
 
 const MAX_WRONG_PINS_PER_HOUR = 5;
 
@@ -19,15 +21,23 @@ export interface Claim {
   removedAt: Date | null;
 }
 
-/** An upload dated within an ended claim belongs to it; any other belongs to the current claim. */
+/**
+ * An upload dated within an ended claim belongs to it, and one dated between two claims to neither.
+ * Any other belongs to the current claim.
+ */
 export function findClaimAt<Row extends Claim>(
   claims: readonly Row[],
   time: Date,
 ): Row | undefined {
-  return (
-    claims.find(({ claimedAt, removedAt }) => removedAt && claimedAt <= time && time < removedAt) ??
-    claims.find(({ removedAt }) => !removedAt)
+  const endedClaim = claims.find(
+    ({ claimedAt, removedAt }) => removedAt && claimedAt <= time && time < removedAt,
   );
+  const currentClaim = claims.find(({ removedAt }) => !removedAt);
+  if (endedClaim || !currentClaim) return endedClaim;
+
+  const isAfterRemoval = claims.some(({ removedAt }) => removedAt && removedAt <= time);
+  const isBeforeCurrentClaim = time < addMs(currentClaim.claimedAt, -CLOCK_TOLERANCE_MS);
+  return isAfterRemoval && isBeforeCurrentClaim ? undefined : currentClaim;
 }
 
 /** Returns the device's id. An unknown serial gets the same answer as a wrong PIN. */

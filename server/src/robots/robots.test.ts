@@ -170,6 +170,33 @@ describe('removal', () => {
     },
   );
 
+  async function reclaimAfterOneDay() {
+    const { device } = await createRemovedRobot();
+    server.clock.advance(DAY_MS);
+    return createRobot(server, { device });
+  }
+
+  test('hides a report dated between two claims from the new owner', async () => {
+    const robot = await reclaimAfterOneDay();
+    await robot.sendReports({ ageS: 3600 });
+    expect((await robot.read('/positions')).items).toEqual([]);
+  });
+
+  test('gives the new owner a report from a clock that is 30 s slow', async () => {
+    const robot = await reclaimAfterOneDay();
+    await robot.sendReports({ ageS: 30 });
+    expect((await robot.read('/positions')).items).toHaveLength(1);
+  });
+
+  test('refuses a work session dated between two claims', async () => {
+    const robot = await reclaimAfterOneDay();
+    const response = await robot.deviceHttp.post(
+      '/device/work-sessions',
+      robot.createWorkSession(),
+    );
+    expect(response.status).toBe(410);
+  });
+
   test.each([
     [364, 200],
     [367, 404],
