@@ -59,17 +59,17 @@ export async function seedWorkDay(
   clock: ManualClock,
   supervisorApi: ApiClient,
 ): Promise<void> {
-  const draw = (purpose: string): number =>
+  const sampleFraction = (purpose: string): number =>
     drawNumber(robot.credentials.serial, day.index, purpose);
   const { endReason, alarm, note }: Incident = INCIDENTS[
-    Math.floor((draw('incident') / INCIDENT_PROBABILITY) * INCIDENTS.length)
+    Math.floor((sampleFraction('incident') / INCIDENT_PROBABILITY) * INCIDENTS.length)
   ] ?? { endReason: 'completed' };
   const workSession = createWorkSession({
     plot,
     passIndex: day.index,
-    startMs: day.startMs + 5 * HOUR_MS + Math.floor(draw('start') * 20) * MINUTE_MS,
+    startMs: day.startMs + 5 * HOUR_MS + Math.floor(sampleFraction('start') * 20) * MINUTE_MS,
     endReason,
-    completedShare: endReason === 'completed' ? 1 : 0.3 + 0.5 * draw('share'),
+    completedShare: endReason === 'completed' ? 1 : 0.3 + 0.5 * sampleFraction('share'),
   });
   const { trace } = workSession;
 

@@ -13,7 +13,7 @@ import { startTcpProxy } from './tcpProxy';
 /** Lets Node's HTTP agent discard the keep-alive sockets that the proxy destroyed. */
 const RECONNECT_DELAY_MS = 50;
 
-function subscribe(listeners, listener) {
+function addListener(listeners, listener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
@@ -79,7 +79,7 @@ export async function createTestPhone(server, user) {
       secureStorage: createMemoryStorage(
         user ? [['v1.authSession', JSON.stringify(user.authSession)]] : [],
       ),
-      onReconnect: (listener) => subscribe(reconnectListeners, listener),
+      onReconnect: (listener) => addListener(reconnectListeners, listener),
       openStream,
       bleTransport: {
         ...transport,
@@ -93,7 +93,7 @@ export async function createTestPhone(server, user) {
         showAlert: async (alert) => phone.notifications.push(alert),
         onOpen(listener) {
           if (phone.launchNotification) listener(phone.launchNotification);
-          return subscribe(openListeners, listener);
+          return addListener(openListeners, listener);
         },
       },
       createBilling: (api) => createFakeBilling(api, async () => phone.storeBehaviour),
