@@ -17,6 +17,8 @@ import { addShare, endShares } from './shares';
 export function registerRobotRoutes(app: App, context: ServerContext): void {
   app.route({
     ...robotEndpoints.listRobots,
+    // `toRobot` builds exactly the response type. Validating every outline point again is slow.
+    serializerCompiler: () => JSON.stringify,
     handler: async ({ caller }) => {
       const rows = await selectRobots(
         createQueryScope(context),
