@@ -3,7 +3,7 @@ import type { Transaction } from '../context';
 import { alertPreferences } from '../db/schema/alerts';
 import type { events } from '../db/schema/events';
 import { isAnyOf } from '../db/sql';
-import type { RobotRow } from '../robots/queries';
+import { listMemberIds, type RobotRow } from '../robots/queries';
 import { composeEventMessage } from './messages';
 import { resolveChannels } from './preferences';
 import { enqueuePush } from './pushQueue';
@@ -15,7 +15,7 @@ export async function enqueueEventAlerts(
 ): Promise<void> {
   if (!robot.isMonitored || robot.removedAt) return;
   const { id: eventId, robotId, type, severity } = event;
-  const userIds = [robot.ownerId, ...robot.supervisors.map(({ id }) => id)];
+  const userIds = listMemberIds(robot);
   const preferences = await transaction.db
     .select()
     .from(alertPreferences)

@@ -38,6 +38,11 @@ export function isVisibleTo(userId: string): SQL {
     select ${robotShares.robotId} from ${robotShares} where ${robotShares.userId} = ${userId})))`;
 }
 
+/** The user ids of the owner and the supervisors. */
+export function listMemberIds({ ownerId, supervisors }: RobotRow): string[] {
+  return [ownerId, ...supervisors.map(({ id }) => id)];
+}
+
 export function hasLinkedRobot(userId: string, robotId: string | SQLWrapper): SQL {
   return sql`exists(select from ${robots}
     where ${robots.id} = ${robotId} and ${robots.removedAt} is null and ${isVisibleTo(userId)})`;

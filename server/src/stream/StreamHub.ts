@@ -3,7 +3,7 @@ import { createQueryScope, type ServerContext } from '../context';
 import { unwrapQueryError } from '../db/errors';
 import { robots, robotShares } from '../db/schema/robots';
 import { isAnyOf } from '../db/sql';
-import { type RobotRow, selectRobots } from '../robots/queries';
+import { listMemberIds, type RobotRow, selectRobots } from '../robots/queries';
 import { toRobot } from '../robots/serialize';
 import type { Change } from './changes';
 import type { StreamClient } from './StreamClient';
@@ -39,7 +39,7 @@ export class StreamHub {
       for (const row of await this.selectWatchedRobots([...changedRobots.keys()])) {
         const type = changedRobots.get(row.id) ?? 'status';
         if (!row.isMonitored) continue;
-        const viewerIds = new Set([row.ownerId, ...row.supervisors.map(({ id }) => id)]);
+        const viewerIds = new Set(listMemberIds(row));
         for (const client of this.clients) {
           if (viewerIds.has(client.caller.id))
             client.sendMessage({ type, robot: toRobot(row, client.caller.id) });
