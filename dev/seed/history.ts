@@ -48,7 +48,7 @@ const INCIDENT_PROBABILITY = 0.35;
 const LOST_FIX_POINT_COUNT = 30;
 
 /** A repeatable number from 0 to 1. */
-function drawNumber(...keyParts: unknown[]): number {
+function hashToFraction(...keyParts: unknown[]): number {
   return createHash('sha256').update(keyParts.join()).digest().readUInt32BE() / 2 ** 32;
 }
 
@@ -60,7 +60,7 @@ export async function seedWorkDay(
   supervisorApi: ApiClient,
 ): Promise<void> {
   const sampleFraction = (purpose: string): number =>
-    drawNumber(robot.credentials.serial, day.index, purpose);
+    hashToFraction(robot.credentials.serial, day.index, purpose);
   const { endReason, alarm, note }: Incident = INCIDENTS[
     Math.floor((sampleFraction('incident') / INCIDENT_PROBABILITY) * INCIDENTS.length)
   ] ?? { endReason: 'completed' };
